@@ -1,0 +1,69 @@
+import type { z } from 'zod';
+import type { Method } from './endpoint';
+import { archiveEndpoints } from './endpoints/archive';
+import { activityEndpoints, conversationEndpoints } from './endpoints/conversation';
+import { feedEndpoints } from './endpoints/feed';
+import { listEndpoints, listItemEndpoints } from './endpoints/lists';
+import { meEndpoints } from './endpoints/me';
+import { blockEndpoints, peopleEndpoints } from './endpoints/people';
+import { postEndpoints } from './endpoints/posts';
+import { recordEndpoints } from './endpoints/records';
+import { signInEndpoints } from './endpoints/sign-in';
+import { artistEndpoints, workEndpoints } from './endpoints/works';
+
+export const API_PREFIX = '/api/v1';
+
+export const endpoints = {
+  ...activityEndpoints,
+  ...archiveEndpoints,
+  ...artistEndpoints,
+  ...blockEndpoints,
+  ...conversationEndpoints,
+  ...feedEndpoints,
+  ...listEndpoints,
+  ...listItemEndpoints,
+  ...meEndpoints,
+  ...peopleEndpoints,
+  ...postEndpoints,
+  ...recordEndpoints,
+  ...signInEndpoints,
+  ...workEndpoints,
+};
+
+export type Endpoints = typeof endpoints;
+export type Route = keyof Endpoints;
+
+export const ROUTES = Object.keys(endpoints) as Route[];
+
+type ParamName<Path> = Path extends `${string}:${infer Rest}`
+  ? Rest extends `${infer Name}/${infer Tail}`
+    ? Name | ParamName<Tail>
+    : Rest
+  : never;
+
+export type WithParams<R extends Route> = [ParamName<R>] extends [never]
+  ? unknown
+  : { params: Record<ParamName<R>, string> };
+
+/** What a caller sends. */
+export type Input<R extends Route> = WithParams<R> &
+  (Endpoints[R] extends { query: infer Query } ? { query?: z.input<Query> } : unknown) &
+  (Endpoints[R] extends { body: infer Body } ? { body: z.input<Body> } : unknown) &
+  (Endpoints[R] extends { upload: object } ? { body: FormData } : unknown);
+
+export type Reply<R extends Route> = Endpoints[R] extends { reply: infer Schema }
+  ? z.output<Schema>
+  : undefined;
+
+/** The method and path of a route, with any given parameters filled in. */
+export function locate(
+  route: Route,
+  params: Record<string, string> = {},
+): { method: Method; path: string } {
+  const [method, pattern] = route.split(' ') as [Method, string];
+  const path = pattern.replace(/:(\w+)/g, (placeholder, name: string) => {
+    const value = params[name];
+    return value === undefined ? placeholder : encodeURIComponent(value);
+  });
+  return { method, path: API_PREFIX + path };
+}
