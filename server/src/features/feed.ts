@@ -1,0 +1,48 @@
+import { PAGE_SIZE, type feedEndpoints } from '@taste-archive/contract';
+import { postCard } from '../cards/post';
+import { FOLLOWEES } from '../db/followed-first';
+import { afterCursor, newestFirst, orderBy, PAGE_LIMIT, readPage } from '../db/paging';
+import { raw, sql, type Sql } from '../db/sql';
+import type { Handlers } from '../http/handler';
+
+const MANY_FOLLOWS = raw('400');
+const RECENT_POSTS = raw('4000');
+
+const order = newestFirst('p.created_at', 'p.id');
+const newest = orderBy(order);
+
+const feedPosts = (cursor: string | undefined): Sql => sql`
+  SELECT p.id, p.created_at, p.author_id FROM posts p
+  WHERE p.published AND p.import_id IS NULL AND ${afterCursor(order, cursor)}`;
+
+/**
+ * Someone who follows many people finds a page among the community's recent posts. Otherwise only
+ * the followees who posted last can be on the page, so just their posts are merged.
+ */
+const followedPosts = (posts: Sql): Sql => sql`
+  WITH followees AS MATERIALIZED (${FOLLOWEES}),
+  from_recent AS MATERIALIZED (
+    SELECT * FROM (${posts} ${newest} LIMIT ${RECENT_POSTS}) p
+    WHERE (SELECT count(*) FROM followees) >= ${MANY_FOLLOWS}
+      AND (p.author_id IN (TABLE followees)) IS TRUE
+    ${newest} ${PAGE_LIMIT}),
+  recent_suffice AS (SELECT count(*) > ${raw(String(PAGE_SIZE))} FROM from_recent),
+  last_to_post AS (
+    SELECT followee_id FROM followees, LATERAL (${posts} AND p.author_id = followee_id ${newest} LIMIT 1) p
+    ${newest} ${PAGE_LIMIT})
+  SELECT * FROM from_recent WHERE (TABLE recent_suffice)
+  UNION ALL
+  SELECT p.* FROM last_to_post, LATERAL (${posts} AND p.author_id = followee_id ${newest} ${PAGE_LIMIT}) p
+  WHERE NOT (TABLE recent_suffice)`;
+
+export const feedHandlers: Handlers<typeof feedEndpoints> = {
+  'GET /feed'({ query: { scope, cursor }, db }) {
+    const posts = feedPosts(cursor);
+    return readPage(db, {
+      item: sql`(SELECT ${postCard} FROM posts p WHERE p.id = chosen.id)`,
+      from: sql`(${scope === 'following' ? followedPosts(posts) : posts}) chosen`,
+      order: newestFirst('chosen.created_at', 'chosen.id'),
+      cursor: undefined,
+    });
+  },
+};

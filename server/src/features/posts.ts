@@ -1,0 +1,49 @@
+import { LIMITS, type Post, type postEndpoints } from '@taste-archive/contract';
+import { postCard } from '../cards/post';
+import type { Queries } from '../db/queries';
+import { assign, sql } from '../db/sql';
+import { VIEWER } from '../db/visibility';
+import type { Handlers } from '../http/handler';
+import { refuseFutureDate, refuseLongEdit } from './input-rules';
+import { insertOnce } from './insert-once';
+
+const readPost = async (db: Queries, id: string): Promise<Post> =>
+  (await db.one<{ post: Post }>(sql`SELECT ${postCard} AS post FROM posts p WHERE p.id = ${id}`))
+    .post;
+
+export const postHandlers: Handlers<typeof postEndpoints> = {
+  async 'POST /posts'({ body: post, db, now }) {
+    refuseFutureDate('consumedOn', post.consumedOn, now);
+    await insertOnce(
+      db,
+      sql`p.author_id`,
+      sql`
+      INSERT INTO posts AS p
+        (id, author_id, work_id, rating, body, consumed_on, spoiler, visibility, created_at)
+      VALUES (${post.id}, ${VIEWER}, ${post.workId}, ${post.rating}, ${post.body},
+        ${post.consumedOn}, ${post.spoiler ?? false}, ${post.visibility ?? 'public'}, ${now})`,
+    );
+    return readPost(db, post.id);
+  },
+
+  'GET /posts/:id': ({ params, db }) => readPost(db, params.id),
+
+  async 'PATCH /posts/:id'({ params, body: edit, db, now }) {
+    const own = sql`id = ${params.id} AND author_id = ${VIEWER}`;
+    const stored = await db.one<Pick<Post, 'body'>>(sql`SELECT body FROM posts WHERE ${own}`);
+    refuseLongEdit('body', LIMITS.postBody, edit, stored);
+    refuseFutureDate('consumedOn', edit.consumedOn, now);
+    await db.run(sql`
+      UPDATE posts SET ${assign('rating', edit.rating)}, ${assign('body', edit.body)},
+        ${assign('consumed_on', edit.consumedOn)}, ${assign('spoiler', edit.spoiler)},
+        ${assign('visibility', edit.visibility)}, edited_at = ${now}
+      WHERE ${own}`);
+    return readPost(db, params.id);
+  },
+
+  async 'DELETE /posts/:id'({ params, db }) {
+    await db.one(
+      sql`DELETE FROM posts WHERE id = ${params.id} AND author_id = ${VIEWER} RETURNING id`,
+    );
+  },
+};

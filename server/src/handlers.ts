@@ -1,0 +1,34 @@
+import type { Endpoints } from '@taste-archive/contract';
+import { activityHandlers } from './features/activity';
+import { archiveHandlers } from './features/archive';
+import { artistHandlers } from './features/artists';
+import { blockHandlers } from './features/blocks';
+import { conversationHandlers } from './features/conversation';
+import { feedHandlers } from './features/feed';
+import { listItemHandlers } from './features/list-items';
+import { listHandlers } from './features/lists';
+import { peopleHandlers } from './features/people';
+import { postHandlers } from './features/posts';
+import { recordHandlers } from './features/records';
+import { workHandlers } from './features/works';
+import type { Handlers } from './http/handler';
+import { meHandlers } from './privileged/me';
+import { signInHandlers } from './privileged/sign-in/handlers';
+import type { Services } from './services';
+
+export const createHandlers = (services: Services): Handlers<Endpoints> => ({
+  ...activityHandlers,
+  ...archiveHandlers,
+  ...artistHandlers,
+  ...blockHandlers,
+  ...conversationHandlers,
+  ...feedHandlers,
+  ...listHandlers,
+  ...listItemHandlers,
+  ...meHandlers(services),
+  ...peopleHandlers,
+  ...postHandlers,
+  ...recordHandlers,
+  ...signInHandlers(services),
+  ...workHandlers,
+});

@@ -1,0 +1,56 @@
+import {
+  ApiError,
+  Handle,
+  Id,
+  invalidField,
+  parseInput,
+  type Endpoint,
+} from '@taste-archive/contract';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+const PARAM_SCHEMAS: Record<string, z.ZodType<string>> = {
+  handle: z.string().toLowerCase().pipe(Handle),
+};
+
+/** A parameter is an id unless its name says otherwise. A malformed one names nothing: 404. */
+function readParams(request: FastifyRequest): Record<string, string> {
+  const params: Record<string, string> = {};
+  for (const [name, value] of Object.entries(request.params as object)) {
+    const { data } = (PARAM_SCHEMAS[name] ?? Id).safeParse(value);
+    if (!data) throw new ApiError('not_found');
+    params[name] = data;
+  }
+  return params;
+}
+
+async function readFile(
+  request: FastifyRequest,
+  maxBytes: number,
+): Promise<{ name: string; bytes: Buffer }> {
+  const noFile = (): never => {
+    throw invalidField('file', 'Send one file, as the multipart field "file"');
+  };
+  const limits = { fileSize: maxBytes, parts: 10, fieldSize: 1000 };
+  const part = await request.file({ limits, throwFileSizeLimit: false }).catch(noFile);
+  if (part?.fieldname !== 'file') return noFile();
+  const bytes = await part.toBuffer().catch(noFile);
+  if (part.file.truncated) {
+    throw new ApiError('too_large', {
+      message: `The file is larger than ${maxBytes / 2 ** 20} MB`,
+    });
+  }
+  return { name: part.filename, bytes };
+}
+
+export async function readInput(
+  request: FastifyRequest,
+  { query, body, upload }: Endpoint,
+): Promise<object> {
+  return {
+    params: readParams(request),
+    query: query && parseInput(query, request.query),
+    body: body && parseInput(body, request.body ?? {}),
+    file: upload && (await readFile(request, upload.maxBytes)),
+  };
+}

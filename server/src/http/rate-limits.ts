@@ -1,0 +1,52 @@
+import { ApiError, type RateClass } from '@taste-archive/contract';
+import ipaddr from 'ipaddr.js';
+import { HOUR, SECOND, shift } from '../clock';
+import type { Queries } from '../db/queries';
+import { sql } from '../db/sql';
+
+/** Requests an hour. Many members can share a network address, so its limits are higher. */
+export type RateLimits = Record<RateClass, { member: number; network: number }> & {
+  code: { emailFromNetwork: number; email: number; network: number };
+};
+
+export const RATE_LIMITS: RateLimits = {
+  write: { member: 6000, network: 120_000 },
+  search: { member: 20_000, network: 400_000 },
+  upload: { member: 60, network: 1200 },
+  report: { member: 60, network: 1200 },
+  code: { emailFromNetwork: 10, email: 100, network: 2000 },
+};
+
+export class RateLimited extends ApiError {
+  readonly retryAfterSeconds: number;
+
+  constructor(retryAfterSeconds: number) {
+    super('rate_limited', {
+      message: `Too many requests. Try again in ${Math.ceil(retryAfterSeconds / 60)} min`,
+    });
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+/** One IPv6 subscriber holds a whole /64, so that counts as one address. */
+export function networkOf(ip = ''): string {
+  if (!ip.includes(':') || !ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+/** Counts a request under each key, and refuses it when any is past its limit for the hour. */
+export async function spend(
+  db: Queries,
+  now: Date,
+  limitsByKey: Record<string, number>,
+): Promise<void> {
+  const windows = await db.all<{ key: string; hits: number; endsAt: Date }>(sql`
+    INSERT INTO rate_windows AS w SELECT unnest(${Object.keys(limitsByKey)}::text[]), 1, ${shift(now, HOUR)}
+    ON CONFLICT (key) DO UPDATE SET
+      hits = CASE WHEN w.ends_at > ${now} THEN w.hits + 1 ELSE 1 END,
+      ends_at = CASE WHEN w.ends_at > ${now} THEN w.ends_at ELSE excluded.ends_at END
+    RETURNING key, hits, ends_at AS "endsAt"`);
+  const full = windows.find(({ key, hits }) => hits > (limitsByKey[key] ?? 0));
+  if (full) throw new RateLimited(Math.ceil((full.endsAt.getTime() - now.getTime()) / SECOND));
+}

@@ -1,0 +1,29 @@
+import staticFiles from '@fastify/static';
+import { ApiError } from '@taste-archive/contract';
+import type { FastifyInstance } from 'fastify';
+
+const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
+const NOT_A_SCREEN = /^\/(api|media|assets|_expo)\//;
+
+export async function serveWebApp(server: FastifyInstance, dir: string | undefined): Promise<void> {
+  if (dir) {
+    await server.register(staticFiles, {
+      root: dir,
+      wildcard: false,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders(response, path) {
+        response.setHeader(
+          'cache-control',
+          NAMED_BY_CONTENT.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
+      },
+    });
+  }
+  // The app routes by itself, so the address of any screen opens its one page.
+  server.setNotFoundHandler((request, reply) => {
+    if (!dir || request.method !== 'GET' || NOT_A_SCREEN.test(request.url))
+      throw new ApiError('not_found');
+    return reply.sendFile('index.html');
+  });
+}

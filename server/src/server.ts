@@ -1,0 +1,44 @@
+import { LIMITS } from '@taste-archive/contract';
+import { fastify, LogController, type FastifyInstance } from 'fastify';
+import { MINUTE } from './clock';
+import { sql } from './db/sql';
+import { createHandlers } from './handlers';
+import { serveApi } from './http/api';
+import { replyWithError } from './http/errors';
+import { secure } from './http/security';
+import { serveWebApp } from './http/web-app';
+import type { Services } from './services';
+
+export interface Hosting {
+  tls?: { cert: Buffer; key: Buffer };
+  trustProxy?: string[];
+  /** The https address that members use. */
+  publicUrl?: string;
+  webAppDir?: string;
+}
+
+export async function createServer(
+  services: Services,
+  hosting: Hosting = {},
+): Promise<FastifyInstance> {
+  const server = fastify({
+    https: hosting.tls ?? null,
+    trustProxy: hosting.trustProxy,
+    loggerInstance: services.log,
+    // A request's address can hold what a member searched for.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: 5 * MINUTE,
+    frameworkErrors: replyWithError,
+  });
+  server.setErrorHandler(replyWithError);
+  await secure(server, hosting.publicUrl);
+
+  server.get('/health', async () => {
+    await services.db.run(sql`SELECT`);
+    return { ready: true };
+  });
+  await serveApi(server, createHandlers(services), services);
+  await serveWebApp(server, hosting.webAppDir);
+  return server;
+}
