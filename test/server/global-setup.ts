@@ -1,0 +1,3 @@
+import { prepareTemplate } from '../support/databases';
+
+export const setup = () => prepareTemplate();
