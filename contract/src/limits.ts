@@ -18,6 +18,9 @@ export const LIMITS = {
   /** The lengths above are for typing. Imported text is kept whole up to this one. */
   storedText: 100_000,
   jsonBytes: 2 ** 20,
+  avatarBytes: 10 * 2 ** 20,
+  avatarPixels: 50_000_000,
+  importBytes: 50 * 2 ** 20,
 } as const;
 
 export const PAGE_SIZE = 20;

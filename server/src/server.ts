@@ -1,5 +1,5 @@
 import { LIMITS } from '@taste-archive/contract';
-import { fastify, LogController, type FastifyInstance } from 'fastify';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { MINUTE } from './clock';
 import { sql } from './db/sql';
 import { createHandlers } from './handlers';
@@ -21,10 +21,11 @@ export async function createServer(
   services: Services,
   hosting: Hosting = {},
 ): Promise<FastifyInstance> {
+  const log: FastifyBaseLogger = services.log;
   const server = fastify({
     https: hosting.tls ?? null,
     trustProxy: hosting.trustProxy,
-    loggerInstance: services.log,
+    loggerInstance: log,
     // A request's address can hold what a member searched for.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBytes,

@@ -12,7 +12,7 @@ export const searchEndpoints = {
   'GET /search/works': {
     summary: 'Find works, best match first. With no query, the most popular.',
     rate: 'search',
-    query: SearchQuery.extend({ type: WorkType.optional() }),
+    query: SearchQuery.extend({ type: WorkType.optional(), genre: text(100).optional() }),
     reply: pageOf(Work).extend({
       /** Shown above results that come from a fallback. */
       note: z.string().optional(),
