@@ -1,10 +1,12 @@
 import type { z } from 'zod';
 import type { Method } from './endpoint';
+import { avatarEndpoints, deletionEndpoints, emailChangeEndpoints } from './endpoints/account';
 import { archiveEndpoints } from './endpoints/archive';
 import { activityEndpoints, conversationEndpoints } from './endpoints/conversation';
 import { feedEndpoints } from './endpoints/feed';
 import { listEndpoints, listItemEndpoints } from './endpoints/lists';
 import { meEndpoints } from './endpoints/me';
+import { mergeEndpoints, moderationEndpoints, reportEndpoints } from './endpoints/moderation';
 import { blockEndpoints, peopleEndpoints } from './endpoints/people';
 import { postEndpoints } from './endpoints/posts';
 import { recordEndpoints } from './endpoints/records';
@@ -17,15 +19,21 @@ export const endpoints = {
   ...activityEndpoints,
   ...archiveEndpoints,
   ...artistEndpoints,
+  ...avatarEndpoints,
   ...blockEndpoints,
   ...conversationEndpoints,
+  ...deletionEndpoints,
+  ...emailChangeEndpoints,
   ...feedEndpoints,
   ...listEndpoints,
   ...listItemEndpoints,
   ...meEndpoints,
+  ...mergeEndpoints,
+  ...moderationEndpoints,
   ...peopleEndpoints,
   ...postEndpoints,
   ...recordEndpoints,
+  ...reportEndpoints,
   ...signInEndpoints,
   ...workEndpoints,
 };

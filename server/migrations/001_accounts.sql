@@ -20,6 +20,17 @@ CREATE TABLE users (
   CHECK ((email IS NULL) = (status = 'deleted'))
 );
 CREATE INDEX users_concealed ON users (id) WHERE concealed;
+CREATE INDEX users_by_erasure ON users (erase_at, id) WHERE erase_at IS NOT NULL;
+
+-- A row is written before its file and deleted after it, so no crash leaves a file unaccounted for.
+CREATE TABLE avatars (
+  url text PRIMARY KEY,
+  -- Null once it is discarded, and waits for its file to be removed.
+  user_id uuid REFERENCES users,
+  created_at timestamptz(3) NOT NULL,
+  UNIQUE (user_id, url)
+);
+ALTER TABLE users ADD FOREIGN KEY (id, avatar_url) REFERENCES avatars (user_id, url);
 
 CREATE TABLE email_codes (
   request_id uuid PRIMARY KEY,

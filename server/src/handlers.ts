@@ -10,9 +10,15 @@ import { listHandlers } from './features/lists';
 import { peopleHandlers } from './features/people';
 import { postHandlers } from './features/posts';
 import { recordHandlers } from './features/records';
+import { reportHandlers } from './features/reports';
 import { workHandlers } from './features/works';
 import type { Handlers } from './http/handler';
+import { avatarHandlers } from './privileged/avatars/handlers';
+import { deletionHandlers } from './privileged/deletion/handlers';
+import { emailChangeHandlers } from './privileged/email-change';
 import { meHandlers } from './privileged/me';
+import { moderationHandlers } from './privileged/moderation/handlers';
+import { mergeHandlers } from './privileged/moderation/merge';
 import { signInHandlers } from './privileged/sign-in/handlers';
 import type { Services } from './services';
 
@@ -20,15 +26,21 @@ export const createHandlers = (services: Services): Handlers<Endpoints> => ({
   ...activityHandlers,
   ...archiveHandlers,
   ...artistHandlers,
+  ...avatarHandlers(services),
   ...blockHandlers,
   ...conversationHandlers,
+  ...deletionHandlers(services),
+  ...emailChangeHandlers(services),
   ...feedHandlers,
   ...listHandlers,
   ...listItemHandlers,
   ...meHandlers(services),
+  ...mergeHandlers(services),
+  ...moderationHandlers(services),
   ...peopleHandlers,
   ...postHandlers,
   ...recordHandlers,
+  ...reportHandlers,
   ...signInHandlers(services),
   ...workHandlers,
 });

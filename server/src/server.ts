@@ -7,6 +7,7 @@ import { serveApi } from './http/api';
 import { replyWithError } from './http/errors';
 import { secure } from './http/security';
 import { serveWebApp } from './http/web-app';
+import { serveAvatars } from './privileged/avatars/handlers';
 import type { Services } from './services';
 
 export interface Hosting {
@@ -40,6 +41,7 @@ export async function createServer(
     return { ready: true };
   });
   await serveApi(server, createHandlers(services), services);
+  serveAvatars(server, services);
   await serveWebApp(server, hosting.webAppDir);
   return server;
 }

@@ -41,6 +41,8 @@ export function accounts(url, mailbox) {
       like: ({ id }) => call('PUT /posts/:id/like', { params: { id } }),
       comment: ({ id }, body = 'Agreed.') =>
         call('POST /posts/:id/comments', { params: { id }, body: { id: randomUUID(), body } }),
+      report: (targetType, { id }, reason = 'Spam') =>
+        call('POST /reports', { body: { targetType, targetId: id, reason } }),
       async list(works = [], fields = {}) {
         const params = { id: randomUUID() };
         await call('POST /lists', {

@@ -26,9 +26,10 @@ export const Report = z.object({
   targetId: Id,
   reason: z.string(),
   state: ReportState,
-  reporter: User,
+  /** Null, and the reason empty, once the reporter has been erased. */
+  reporter: User.nullable(),
   createdAt: Timestamp,
-  /** Null once it has been deleted or made private. */
+  /** Null once it has been deleted, merged or made private. */
   content: z
     .object({
       /** Its author, owner or adder; for a profile, its member. */
@@ -44,7 +45,25 @@ export const Report = z.object({
 });
 export type Report = z.infer<typeof Report>;
 
-const MergePair = z.object({ duplicateId: Id, keptId: Id });
+export const ReportAction = z.enum(['hide', 'dismiss', 'undo']);
+export type ReportAction = z.infer<typeof ReportAction>;
+
+export const MergePair = z.object({ duplicateId: Id, keptId: Id });
+export type MergePair = z.infer<typeof MergePair>;
+
+export const LoggedAction = z.object({
+  id: Id,
+  /** Null once they have been erased. */
+  moderator: User.nullable(),
+  action: z.enum(['hide', 'unhide', 'dismiss', 'reopen', 'correct', 'merge']),
+  targetType: ReportTarget,
+  /** Null once its maker has been erased. */
+  targetId: Id.nullable(),
+  /** For a correction or a merge, what the work was and what it became. */
+  change: z.string().nullable(),
+  createdAt: Timestamp,
+});
+export type LoggedAction = z.infer<typeof LoggedAction>;
 
 export const DeletionRequest = z.object({
   user: Me.pick({ id: true, handle: true, displayName: true, avatarUrl: true }),
@@ -71,7 +90,7 @@ export const moderationEndpoints = {
   'POST /moderation/reports/:id': {
     summary: 'Hide what was reported, dismiss the report, or undo either.',
     access: 'moderator',
-    body: z.object({ action: z.enum(['hide', 'dismiss', 'undo']) }),
+    body: z.object({ action: ReportAction }),
   },
   'GET /moderation/deletions': {
     summary: 'Requests for deletion, newest first.',
@@ -79,6 +98,15 @@ export const moderationEndpoints = {
     query: PageQuery,
     reply: pageOf(DeletionRequest),
   },
+  'GET /moderation/log': {
+    summary: 'What moderators have done, newest first.',
+    access: 'moderator',
+    query: PageQuery,
+    reply: pageOf(LoggedAction),
+  },
+} as const satisfies EndpointTable;
+
+export const correctionEndpoints = {
   'PUT /moderation/works/:id': {
     summary: 'Correct a member-added work.',
     access: 'moderator',

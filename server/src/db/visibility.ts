@@ -83,17 +83,46 @@ const NARROWED_TABLES = `
       SELECT true FROM credits JOIN listed_works ON id = work_id WHERE artist_id = a.id LIMIT 1))
 `;
 
-const narrowedTables = raw(NARROWED_TABLES.replace(/--.*/g, '').replace(/\s+/g, ' '));
+/** Moderation's tools see past blocks and hiding, but never what a member keeps private. */
+const MODERATED_TABLES = `
+  users AS NOT MATERIALIZED (
+    SELECT id, handle, display_name, bio, avatar_url, hidden, status, erase_at FROM users),
+
+  posts AS NOT MATERIALIZED (SELECT * FROM posts WHERE visibility = 'public'),
+
+  comments AS NOT MATERIALIZED (
+    SELECT * FROM comments c WHERE EXISTS (SELECT FROM posts WHERE id = c.post_id)),
+
+  lists AS NOT MATERIALIZED (SELECT * FROM lists WHERE visibility = 'public'),
+
+  list_items AS NOT MATERIALIZED (
+    SELECT * FROM list_items WHERE EXISTS (SELECT FROM lists WHERE id = list_id)),
+
+  archive_entries AS NOT MATERIALIZED (
+    SELECT user_id, work_id, target_id, kind, visibility FROM archive_entries
+    WHERE visibility = 'public' OR user_id = $1)
+`;
+
 const LEADING_WITH = /^\s*WITH\s/;
 
-function narrow({ strings: [start = '', ...rest], values }: Sql, viewerId: string): Sql {
-  const statement = sql([start.replace(LEADING_WITH, ', '), ...rest], ...values);
-  return sql`WITH viewer AS (SELECT ${viewerId}::uuid), ${narrowedTables} ${statement}`;
+function narrowing(tables: string): (db: Queries, viewerId: string) => Queries {
+  const expressions = raw(tables.replace(/--.*/g, '').replace(/\s+/g, ' '));
+
+  function narrow({ strings: [start = '', ...rest], values }: Sql, viewerId: string): Sql {
+    const statement = sql([start.replace(LEADING_WITH, ', '), ...rest], ...values);
+    return sql`WITH viewer AS (SELECT ${viewerId}::uuid), ${expressions} ${statement}`;
+  }
+
+  const narrowed = (db: Queries, viewerId: string): Queries =>
+    createQueries(
+      (statement) => db.execute(narrow(statement, viewerId)),
+      (work) => db.transaction((tx) => work(narrowed(tx, viewerId))),
+    );
+  return narrowed;
 }
 
 /** The database as one member may see it. */
-export const narrowTo = (db: Queries, viewerId: string): Queries =>
-  createQueries(
-    (statement) => db.execute(narrow(statement, viewerId)),
-    (work) => db.transaction((tx) => work(narrowTo(tx, viewerId))),
-  );
+export const narrowTo = narrowing(NARROWED_TABLES);
+
+/** The database as a moderator may see it, inside Moderation alone. */
+export const narrowToModerator = narrowing(MODERATED_TABLES);

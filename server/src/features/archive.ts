@@ -1,9 +1,9 @@
 import type { archiveEndpoints } from '@taste-archive/contract';
-import { keptWorkId } from '../cards/work';
 import { sql } from '../db/sql';
 import { VIEWER } from '../db/visibility';
 import type { Handlers } from '../http/handler';
 import { refuseFutureDate } from './input-rules';
+import { holdWorkId } from './lookups';
 
 export const archiveHandlers: Handlers<typeof archiveEndpoints> = {
   async 'PUT /archive/works/:id'({ params, body, db, now }) {
@@ -19,10 +19,12 @@ export const archiveHandlers: Handlers<typeof archiveEndpoints> = {
         edited_at = excluded.created_at`);
   },
 
-  async 'DELETE /archive/works/:id'({ params, db }) {
-    await db.run(sql`
-      DELETE FROM archive_entries WHERE user_id = ${VIEWER} AND target_id = ${keptWorkId(params.id)}`);
-  },
+  'DELETE /archive/works/:id': ({ params, db }) =>
+    db.transaction(async (tx) => {
+      const id = await holdWorkId(tx, params.id);
+      await tx.run(sql`
+        DELETE FROM archive_entries WHERE user_id = ${VIEWER} AND target_id = ${id} AND shelf <> 'artists'`);
+    }),
 
   async 'PUT /archive/artists/:id'({ params, body, db, now }) {
     await db.run(sql`

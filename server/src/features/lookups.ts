@@ -21,3 +21,11 @@ export const findListId = (db: Queries, id: string): Promise<string> =>
 
 export const findPostAuthorId = (db: Queries, postId: string): Promise<string> =>
   readId(db, sql`SELECT author_id AS id FROM posts WHERE id = ${postId}`);
+
+/** The id that a work's id leads to, which no merge can change until the transaction ends. */
+export async function holdWorkId(tx: Queries, id: string): Promise<string> {
+  const work = await tx.first<{ keptId: string | null }>(
+    sql`SELECT merged_into AS "keptId" FROM works WHERE id = ${id} FOR KEY SHARE`,
+  );
+  return work?.keptId ? holdWorkId(tx, work.keptId) : id;
+}

@@ -8,6 +8,7 @@ import {
 } from '@taste-archive/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseFailure } from '../db/failure';
+import { STALE_CODE } from '../privileged/sign-in/codes';
 import { RateLimited } from './rate-limits';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -17,9 +18,11 @@ const BROKEN_RULES: Record<string, ApiError> = {
   users_handle_key: new ApiError('handle_taken', {
     fields: { handle: ERRORS.handle_taken.message },
   }),
+  users_email_key: STALE_CODE,
   posts_have_verdict: invalidField('body', EMPTY_POST_MESSAGE),
   follows_another: invalidField('userId', 'You cannot follow yourself'),
   blocks_another: invalidField('userId', 'You cannot block yourself'),
+  reports_another: invalidField('targetId', 'You cannot report yourself, or what you made'),
   list_items_pkey: new ApiError('already_in_list'),
   list_items_fit: new ApiError('list_full', {
     message: `A list holds at most ${LIMITS.listItems} works`,

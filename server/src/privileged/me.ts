@@ -4,6 +4,7 @@ import type { Queries } from '../db/queries';
 import { assign, isoTime, sql } from '../db/sql';
 import type { Handlers } from '../http/handler';
 import type { Services } from '../services';
+import { discardAvatars, removeDiscardedAvatar, requireOwnUpload } from './avatars/files';
 
 /** Me, from `users u`. */
 export const meCard = sql`json_build_object(${userFields},
@@ -13,17 +14,27 @@ export const meCard = sql`json_build_object(${userFields},
 export const readMe = async (db: Queries, id: string): Promise<Me> =>
   (await db.one<{ me: Me }>(sql`SELECT ${meCard} AS me FROM users u WHERE id = ${id}`)).me;
 
-export const meHandlers = ({ db }: Services): Handlers<typeof meEndpoints> => ({
-  'GET /me': ({ viewer }) => readMe(db, viewer.id),
+export const meHandlers = (services: Services): Handlers<typeof meEndpoints> => ({
+  'GET /me': ({ viewer }) => readMe(services.db, viewer.id),
 
   async 'PATCH /me'({ body: edit, viewer }) {
-    const before = await readMe(db, viewer.id);
-    if (!before.handle) parseInput(Onboarding, edit);
-    await db.run(sql`
-      UPDATE users SET ${assign('handle', edit.handle)}, ${assign('display_name', edit.displayName)},
-        ${assign('bio', edit.bio)}, ${assign('favourite_genres', edit.favouriteGenres)}
-      WHERE id = ${viewer.id}`);
-    return readMe(db, viewer.id);
+    const { me, replacedUrl } = await services.db.transaction(async (tx) => {
+      const before = await tx.one<Pick<Me, 'handle' | 'avatarUrl'>>(sql`
+        SELECT handle, avatar_url AS "avatarUrl" FROM users
+        WHERE id = ${viewer.id} AND status <> 'deleted' FOR NO KEY UPDATE`);
+      if (!before.handle) parseInput(Onboarding, edit);
+      if (edit.avatarUrl) await requireOwnUpload(tx, viewer.id, edit.avatarUrl);
+      const { me } = await tx.one<{ me: Me }>(sql`
+        UPDATE users u SET ${assign('handle', edit.handle)}, ${assign('bio', edit.bio)},
+          ${assign('display_name', edit.displayName)}, ${assign('avatar_url', edit.avatarUrl)},
+          ${assign('favourite_genres', edit.favouriteGenres)}
+        WHERE id = ${viewer.id} RETURNING ${meCard} AS me`);
+      const replacedUrl = me.avatarUrl === before.avatarUrl ? null : before.avatarUrl;
+      if (replacedUrl) await discardAvatars(tx, sql`url = ${replacedUrl}`);
+      return { me, replacedUrl };
+    });
+    if (replacedUrl) await removeDiscardedAvatar(services, replacedUrl);
+    return me;
   },
 
   'GET /genres': () => ({ items: GENRES }),

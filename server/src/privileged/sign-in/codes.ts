@@ -8,6 +8,8 @@ import type { Services } from '../../services';
 const LIFETIME_MINUTES = 10;
 const TRIES = 5;
 
+export const STALE_CODE = invalidField('code', 'This code no longer works. Ask for a new one');
+
 interface CodeRequest {
   email: string;
   /** Set when the code is to prove this member's new address. */
@@ -32,11 +34,11 @@ async function limitCodes(
   await spend(db, now, { [`code to ${recipient}`]: limits.email });
 }
 
-/** Mails a code, which only the returned request id can try or spend. */
-export async function sendCode(
+/** Makes a code, which only its request id can try or spend. */
+export async function issueCode(
   services: Services,
   request: CodeRequest,
-): Promise<{ requestId: string }> {
+): Promise<{ requestId: string; code: string }> {
   await limitCodes(services, request);
   const { email, userId, now } = request;
   const requestId = randomUUID();
@@ -45,6 +47,15 @@ export async function sendCode(
     INSERT INTO email_codes (request_id, email, user_id, code_hmac, expires_at)
     VALUES (${requestId}, ${email}, ${userId}, ${hmac(services.secret, requestId + code)},
       ${shift(now, LIFETIME_MINUTES * MINUTE)})`);
+  return { requestId, code };
+}
+
+export async function sendCode(
+  services: Services,
+  request: CodeRequest,
+): Promise<{ requestId: string }> {
+  const { email, userId } = request;
+  const { requestId, code } = await issueCode(services, request);
   await services.mailer.send({
     to: email,
     subject: `${code} is your Taste Archive code`,
@@ -66,7 +77,7 @@ export async function spendCode(
     UPDATE email_codes SET tries = tries + 1
     WHERE request_id = ${requestId} AND user_id IS NOT DISTINCT FROM ${userId}
       AND expires_at > ${now} AND tries < ${TRIES}`);
-  if (!mayTry) throw invalidField('code', 'This code no longer works. Ask for a new one');
+  if (!mayTry) throw STALE_CODE;
   const spent = await db.first<{ email: string }>(sql`
     DELETE FROM email_codes
     WHERE request_id = ${requestId} AND code_hmac = ${hmac(secret, requestId + code)} RETURNING email`);
