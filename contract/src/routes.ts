@@ -11,7 +11,7 @@ import { blockEndpoints, peopleEndpoints } from './endpoints/people';
 import { postEndpoints } from './endpoints/posts';
 import { recordEndpoints } from './endpoints/records';
 import { signInEndpoints } from './endpoints/sign-in';
-import { artistEndpoints, workEndpoints } from './endpoints/works';
+import { artistEndpoints, memberWorkEndpoints, workEndpoints } from './endpoints/works';
 
 export const API_PREFIX = '/api/v1';
 
@@ -30,6 +30,7 @@ export const endpoints = {
   ...meEndpoints,
   ...mergeEndpoints,
   ...moderationEndpoints,
+  ...memberWorkEndpoints,
   ...peopleEndpoints,
   ...postEndpoints,
   ...recordEndpoints,

@@ -12,6 +12,8 @@ CREATE TABLE works (
   artwork_url text,
   popularity real NOT NULL DEFAULT 0 CHECK (popularity BETWEEN 0 AND 100),
   source text NOT NULL CHECK (source IN ('bundled', 'member')),
+  -- The fields that an operator's file gave, which the bundled catalog leaves alone.
+  operator_fields text[] NOT NULL DEFAULT '{}',
   created_by uuid REFERENCES users,
   -- Only imports know of it, so listing it could give away a private record.
   imported boolean NOT NULL DEFAULT false,
@@ -32,7 +34,8 @@ CREATE TABLE artists (
   birth_year smallint,
   birth_place text,
   bio text,
-  source text NOT NULL CHECK (source IN ('bundled', 'member'))
+  source text NOT NULL CHECK (source IN ('bundled', 'member')),
+  operator_fields text[] NOT NULL DEFAULT '{}'
 );
 
 CREATE TABLE credits (
@@ -43,3 +46,56 @@ CREATE TABLE credits (
   PRIMARY KEY (work_id, position)
 );
 CREATE INDEX credits_by_artist ON credits (artist_id, work_id);
+
+-- The sameNameKey of every title and name. A key can be too long for a B-tree.
+CREATE TABLE work_keys (
+  key text NOT NULL,
+  work_id uuid NOT NULL REFERENCES works ON DELETE CASCADE
+);
+CREATE INDEX ON work_keys USING hash (key);
+CREATE INDEX ON work_keys (work_id);
+
+CREATE TABLE artist_keys (
+  key text NOT NULL,
+  artist_id uuid NOT NULL REFERENCES artists ON DELETE CASCADE
+);
+CREATE INDEX ON artist_keys USING hash (key);
+CREATE INDEX ON artist_keys (artist_id);
+
+-- Such as ('imdb', 'tt6751668'). Sources do give one id to two works.
+CREATE TABLE work_external_ids (
+  scheme text COLLATE "C",
+  value text COLLATE "C",
+  work_id uuid REFERENCES works ON DELETE CASCADE,
+  PRIMARY KEY (value, scheme, work_id)
+);
+CREATE INDEX ON work_external_ids (work_id);
+
+CREATE TABLE artist_external_ids (
+  scheme text COLLATE "C",
+  value text COLLATE "C",
+  artist_id uuid REFERENCES artists ON DELETE CASCADE,
+  PRIMARY KEY (value, scheme, artist_id)
+);
+CREATE INDEX ON artist_external_ids (artist_id);
+
+-- The id of each catalog line that has described a record.
+CREATE TABLE work_line_ids (
+  line_id text COLLATE "C" PRIMARY KEY,
+  work_id uuid NOT NULL REFERENCES works ON DELETE CASCADE
+);
+CREATE INDEX ON work_line_ids (work_id);
+
+CREATE TABLE artist_line_ids (
+  line_id text COLLATE "C" PRIMARY KEY,
+  artist_id uuid NOT NULL REFERENCES artists ON DELETE CASCADE
+);
+CREATE INDEX ON artist_line_ids (artist_id);
+
+-- One row: the SHA-256 of the bundled catalog that was loaded last.
+CREATE TABLE bundled_catalog (digest text);
+INSERT INTO bundled_catalog DEFAULT VALUES;
+
+-- Whoever adds a work or an artist first locks the row for its name. An import takes thousands of
+-- these at once, which is more than advisory locks allow.
+CREATE UNLOGGED TABLE name_locks (hash bigint PRIMARY KEY);

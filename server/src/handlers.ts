@@ -3,6 +3,7 @@ import { activityHandlers } from './features/activity';
 import { archiveHandlers } from './features/archive';
 import { artistHandlers } from './features/artists';
 import { blockHandlers } from './features/blocks';
+import { memberWorkHandlers } from './features/catalog/member-works';
 import { conversationHandlers } from './features/conversation';
 import { feedHandlers } from './features/feed';
 import { listItemHandlers } from './features/list-items';
@@ -37,6 +38,7 @@ export const createHandlers = (services: Services): Handlers<Endpoints> => ({
   ...meHandlers(services),
   ...mergeHandlers(services),
   ...moderationHandlers(services),
+  ...memberWorkHandlers,
   ...peopleHandlers,
   ...postHandlers,
   ...recordHandlers,

@@ -4,6 +4,7 @@ import { RATE_LIMITS } from './http/rate-limits';
 import { startJobs } from './jobs/runner';
 import { smtpMailer } from './mail/mailer';
 import { WEB_APP_DIR } from './paths';
+import { loadBundledCatalog } from './privileged/catalog/bundled';
 import { runProgram } from './run-program';
 import { createServer } from './server';
 import { readSettings, Settings } from './settings';
@@ -15,6 +16,7 @@ runProgram(async () => {
   const tls = cert && key ? { cert: readFileSync(cert), key: readFileSync(key) } : undefined;
 
   const storage = await openStorage(settings);
+  await loadBundledCatalog(storage.bulkDb);
   const db = connect(settings.DATABASE_URL, 'requests');
   const server = await createServer(
     {

@@ -1,0 +1,118 @@
+import {
+  GENRES,
+  isBlank,
+  LIMITS,
+  ReleaseYear,
+  requiredText,
+  text,
+  WorkType,
+} from '@taste-archive/contract';
+import { z } from 'zod';
+import { sameNameKey } from '../../text/normalise';
+
+const MAX = { name: 1000, id: 300, label: 100, address: 2000, list: 1000 };
+
+const isEmpty = (value: unknown): boolean =>
+  typeof value === 'object'
+    ? !Object.keys(value ?? {}).length
+    : typeof value === 'string'
+      ? isBlank(value)
+      : value === undefined;
+
+type Filled<Fields> = { [Field in keyof Fields]: Exclude<Fields[Field], null> };
+
+/** Null, blank text and an empty list all mean the same as a field that is left out. */
+const dropEmpty = <Fields extends object>(fields: Fields): Filled<Fields> =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => !isEmpty(value)),
+  ) as Filled<Fields>;
+
+const setOf = (item: z.ZodString): z.ZodArray<z.ZodString> =>
+  z
+    .array(item)
+    .max(MAX.list)
+    .overwrite((items) => [...new Set(items)].filter((value) => !isBlank(value)));
+
+const VOCABULARY = new Map(GENRES.map((genre) => [sameNameKey(genre), genre]));
+const Genre = text(MAX.label).overwrite((genre) => VOCABULARY.get(sameNameKey(genre)) ?? genre);
+
+const Name = requiredText(MAX.name, 'Enter some text');
+const Label = requiredText(MAX.label, 'Enter some text').toLowerCase();
+const LineId = text(MAX.id);
+
+const ExternalIds = z
+  .record(
+    Label,
+    z
+      .union(
+        [z.string().transform((id) => [id]), z.array(z.string())],
+        'Give a string or a list of strings',
+      )
+      .pipe(setOf(LineId).overwrite((ids) => ids.toSorted())),
+  )
+  .transform(dropEmpty);
+
+export const WorkLine = z
+  .object({
+    type: WorkType,
+    id: LineId.nullish(),
+    title: Name,
+    originalTitle: text(MAX.name).nullish(),
+    altTitles: setOf(text(MAX.name)).nullish(),
+    year: ReleaseYear.nullish(),
+    genres: setOf(Genre).nullish(),
+    credits: z
+      .array(
+        z.object({ role: Label, artist: Name, artistId: LineId.nullish() }).transform(dropEmpty),
+      )
+      .max(MAX.list)
+      .nullish(),
+    description: text(LIMITS.storedText).nullish(),
+    artwork: text(MAX.address).nullish(),
+    // 0 is what a work has when nobody knows.
+    popularity: z
+      .number()
+      .min(0)
+      .max(100)
+      .transform((value) => value || null)
+      .nullish(),
+    externalIds: ExternalIds.nullish(),
+  })
+  .transform(dropEmpty);
+export type WorkLine = z.output<typeof WorkLine>;
+
+export const ArtistLine = z
+  .object({
+    type: z.literal('artist'),
+    id: LineId.nullish(),
+    name: Name,
+    altNames: setOf(text(MAX.name)).nullish(),
+    birthYear: ReleaseYear.nullish(),
+    birthPlace: text(MAX.name).nullish(),
+    bio: text(LIMITS.storedText).nullish(),
+    image: text(MAX.address).nullish(),
+    externalIds: ExternalIds.nullish(),
+  })
+  .transform(dropEmpty);
+export type ArtistLine = z.output<typeof ArtistLine>;
+
+/** One line of a catalog file: see docs/catalog.md. */
+export const CatalogLine = z.discriminatedUnion('type', [WorkLine, ArtistLine], {
+  error: 'Give an object whose type is film, series, music, book or artist',
+});
+export type CatalogLine = z.output<typeof CatalogLine>;
+
+/** A line, and where it stands, for messages. */
+export interface Entry {
+  place: string;
+  line: CatalogLine;
+}
+
+export function parseEntry(place: string, value: unknown): Entry {
+  const { data: line, error } = CatalogLine.safeParse(value);
+  if (line) return { place, line };
+  const faults = error.issues.map(({ path, message }) =>
+    path.length ? `${path.join('.')}: ${message}` : message,
+  );
+  throw new Error(`${place}: ${faults[0]}`);
+}
