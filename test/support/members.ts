@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { latestCode } from '../../dev/mailbox';
+import { signInByMail } from '../../dev/api-client';
 import { apiClient } from './client';
 
 export const uniqueHandle = (stem = 'member') => `${stem}_${randomBytes(3).toString('hex')}`;
@@ -9,9 +9,7 @@ export function accounts(url, mailbox) {
   const visitor = apiClient(url);
 
   async function signIn(email = `${uniqueHandle()}@example.test`) {
-    const { requestId } = await visitor.call('POST /auth/code', { body: { email } });
-    const code = latestCode(mailbox, email);
-    const session = await visitor.call('POST /auth/session', { body: { requestId, code } });
+    const session = await signInByMail(visitor, mailbox, email);
     const client = apiClient(url, { authorization: `Bearer ${session.token}` });
     return { ...client, ...session, id: session.me.id, email };
   }
