@@ -10,6 +10,7 @@ import { mergeEndpoints, moderationEndpoints, reportEndpoints } from './endpoint
 import { blockEndpoints, peopleEndpoints } from './endpoints/people';
 import { postEndpoints } from './endpoints/posts';
 import { recordEndpoints } from './endpoints/records';
+import { searchEndpoints } from './endpoints/search';
 import { signInEndpoints } from './endpoints/sign-in';
 import { artistEndpoints, memberWorkEndpoints, workEndpoints } from './endpoints/works';
 
@@ -35,6 +36,7 @@ export const endpoints = {
   ...postEndpoints,
   ...recordEndpoints,
   ...reportEndpoints,
+  ...searchEndpoints,
   ...signInEndpoints,
   ...workEndpoints,
 };

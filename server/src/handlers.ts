@@ -12,6 +12,7 @@ import { peopleHandlers } from './features/people';
 import { postHandlers } from './features/posts';
 import { recordHandlers } from './features/records';
 import { reportHandlers } from './features/reports';
+import { searchHandlers } from './features/search/handlers';
 import { workHandlers } from './features/works';
 import type { Handlers } from './http/handler';
 import { avatarHandlers } from './privileged/avatars/handlers';
@@ -43,6 +44,7 @@ export const createHandlers = (services: Services): Handlers<Endpoints> => ({
   ...postHandlers,
   ...recordHandlers,
   ...reportHandlers,
+  ...searchHandlers,
   ...signInHandlers(services),
   ...workHandlers,
 });

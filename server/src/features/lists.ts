@@ -8,6 +8,7 @@ import type { Handlers } from '../http/handler';
 import { refuseLongEdit } from './input-rules';
 import { insertOnce } from './insert-once';
 import { findMemberId, findWorkId } from './lookups';
+import { indexLists } from './search/indexing';
 
 const lastChangedFirst = newestFirst('l.updated_at', 'l.id');
 
@@ -17,13 +18,16 @@ const readList = async (db: Queries, id: string): Promise<List> =>
 
 export const listHandlers: Handlers<typeof listEndpoints> = {
   async 'POST /lists'({ body: list, db, now }) {
-    await insertOnce(
-      db,
-      sql`l.owner_id`,
-      sql`
-      INSERT INTO lists AS l (id, owner_id, title, criterion, visibility, created_at, updated_at)
-      VALUES (${list.id}, ${VIEWER}, ${list.title}, ${list.criterion}, ${list.visibility}, ${now}, ${now})`,
-    );
+    await db.transaction(async (tx) => {
+      await insertOnce(
+        tx,
+        sql`l.owner_id`,
+        sql`
+        INSERT INTO lists AS l (id, owner_id, title, criterion, visibility, created_at, updated_at)
+        VALUES (${list.id}, ${VIEWER}, ${list.title}, ${list.criterion}, ${list.visibility}, ${now}, ${now})`,
+      );
+      await indexLists(tx, [list.id]);
+    });
     return readList(db, list.id);
   },
 
@@ -36,10 +40,13 @@ export const listHandlers: Handlers<typeof listEndpoints> = {
     );
     refuseLongEdit('title', LIMITS.listTitle, edit, stored);
     refuseLongEdit('criterion', LIMITS.listCriterion, edit, stored);
-    await db.run(sql`
-      UPDATE lists SET ${assign('title', edit.title)}, ${assign('criterion', edit.criterion)},
-        ${assign('visibility', edit.visibility)}, updated_at = ${now}
-      WHERE ${own}`);
+    await db.transaction(async (tx) => {
+      await tx.run(sql`
+        UPDATE lists SET ${assign('title', edit.title)}, ${assign('criterion', edit.criterion)},
+          ${assign('visibility', edit.visibility)}, updated_at = ${now}
+        WHERE ${own}`);
+      await indexLists(tx, [params.id]);
+    });
     return readList(db, params.id);
   },
 

@@ -2,6 +2,7 @@ import { GENRES, Onboarding, parseInput, type Me, type meEndpoints } from '@tast
 import { userFields } from '../cards/user';
 import type { Queries } from '../db/queries';
 import { assign, isoTime, sql } from '../db/sql';
+import { indexUsers } from '../features/search/indexing';
 import type { Handlers } from '../http/handler';
 import type { Services } from '../services';
 import { discardAvatars, removeDiscardedAvatar, requireOwnUpload } from './avatars/files';
@@ -29,6 +30,7 @@ export const meHandlers = (services: Services): Handlers<typeof meEndpoints> => 
           ${assign('display_name', edit.displayName)}, ${assign('avatar_url', edit.avatarUrl)},
           ${assign('favourite_genres', edit.favouriteGenres)}
         WHERE id = ${viewer.id} RETURNING ${meCard} AS me`);
+      await indexUsers(tx, [viewer.id]);
       const replacedUrl = me.avatarUrl === before.avatarUrl ? null : before.avatarUrl;
       if (replacedUrl) await discardAvatars(tx, sql`url = ${replacedUrl}`);
       return { me, replacedUrl };

@@ -1,0 +1,78 @@
+import type { Queries } from '../../db/queries';
+import { sql, type Sql } from '../../db/sql';
+import { describe, type Entry } from './entries';
+import { learnWords } from './spelling';
+import { KINDS, type Kind } from './terms';
+
+const BATCH_SIZE = 5000;
+
+/** Each selects the Entry whose id is `wanted`. */
+const ENTRIES: Record<Kind, Sql> = {
+  work: sql`
+    SELECT id, array_remove(ARRAY[title, original_title], NULL) || alt_titles AS names,
+      concat_ws(' ', abs(release_year), creator, array_to_string(genres, ' ')) AS about,
+      popularity, source = 'bundled' AS "fromCatalog"
+    FROM works WHERE id = wanted`,
+  artist: sql`
+    SELECT id, name || alt_names AS names, '' AS about, source = 'bundled' AS "fromCatalog", (
+      SELECT coalesce(max((SELECT popularity FROM works WHERE id = work_id)), 0) * 0.8
+        + least(count(*), 20)
+      FROM credits WHERE artist_id = wanted) AS popularity
+    FROM artists WHERE id = wanted`,
+  list: sql`
+    SELECT id, ARRAY[title] AS names, coalesce(criterion, '') AS about,
+      0 AS popularity, false AS "fromCatalog"
+    FROM lists WHERE id = wanted`,
+  user: sql`
+    SELECT id, ARRAY[handle, display_name] AS names, '' AS about,
+      0 AS popularity, false AS "fromCatalog"
+    FROM users WHERE id = wanted AND handle IS NOT NULL`,
+};
+
+async function indexBatch(tx: Queries, kind: Kind, ids: readonly string[]): Promise<void> {
+  // OFFSET 0 has each looked up by its id, whatever the statistics say in the middle of a load.
+  const each = (select: Sql): Sql =>
+    sql`SELECT found.* FROM unnest(${ids}::uuid[]) wanted, LATERAL (${select} OFFSET 0) found`;
+
+  await tx.run(sql`SELECT unindex(${ids})`);
+  const entries = await tx.all<Entry>(each(ENTRIES[kind]));
+  const described = entries.map((entry) => ({
+    ...describe(kind, entry),
+    ownerId: entry.fromCatalog ? null : entry.id,
+  }));
+  await tx.run(sql`
+    INSERT INTO search_names (kind, id, popularity, is_main, key, name, shorthand, about, terms)
+    SELECT ${KINDS[kind]}, id, popularity, is_main, key, name, shorthand, about,
+      array_to_tsvector(string_to_array(terms, ' '))
+    FROM json_to_recordset(${JSON.stringify(described.flatMap(({ rows }) => rows))}) AS given (
+      id uuid, popularity real, is_main boolean, key text, name text, shorthand text, about text,
+      terms text)`);
+  await learnWords(tx, described);
+  if (kind === 'work') {
+    await tx.run(sql`
+      INSERT INTO search_genres (work_id, popularity, type, genre)
+      ${each(sql`SELECT DISTINCT id, popularity, type, unnest(genres) FROM works WHERE id = wanted`)}`);
+  }
+  // New terms wait in an unsorted list, which every search would have to read through.
+  await tx.run(sql`
+    SELECT gin_clean_pending_list('search_names_by_term'),
+      gin_clean_pending_list('search_words_by_deletion')`);
+}
+
+const indexer =
+  (kind: Kind) =>
+  async (tx: Queries, ids: readonly string[]): Promise<void> => {
+    const distinct = [...new Set(ids)];
+    for (let start = 0; start < distinct.length; start += BATCH_SIZE) {
+      await indexBatch(tx, kind, distinct.slice(start, start + BATCH_SIZE));
+    }
+  };
+
+// Call these in the transaction that saved the rows. Deleting, hiding, merging and publishing need
+// no call: triggers remove what is deleted, and each search asks what its viewer may be offered.
+
+export const indexWorks = indexer('work');
+/** An artist is as popular as their works, so save the credits first. */
+export const indexArtists = indexer('artist');
+export const indexLists = indexer('list');
+export const indexUsers = indexer('user');

@@ -1,0 +1,50 @@
+import type { Queries } from '../../db/queries';
+import { sql } from '../../db/sql';
+
+/** A number that is one digit off is another number, not a typo. */
+const isSpelt = (word: string): boolean => word.length >= 3 && !/^\d+$/.test(word);
+
+/** Whether one letter was added, dropped or changed, or two neighbours swapped. */
+export function oneSlipApart(a: string, b: string): boolean {
+  if (a === b || Math.abs(a.length - b.length) > 1) return false;
+  let at = 0;
+  while (a[at] === b[at]) at++;
+  const agreeAfter = (inA: number, inB: number): boolean => a.slice(at + inA) === b.slice(at + inB);
+  const swapped = a[at] === b[at + 1] && a[at + 1] === b[at];
+  return agreeAfter(1, 0) || agreeAfter(0, 1) || agreeAfter(1, 1) || (swapped && agreeAfter(2, 2));
+}
+
+/** A word of the catalog has no owner, and is kept once for everything that uses it. */
+export async function learnWords(
+  tx: Queries,
+  uses: { ownerId: string | null; words: string[] }[],
+): Promise<void> {
+  const owned = uses.map(({ ownerId, words }) => ({
+    owner: ownerId,
+    words: words.filter(isSpelt),
+  }));
+  await tx.run(sql`
+    INSERT INTO search_words (owner_id, word)
+    SELECT * FROM (
+      SELECT DISTINCT owner, unnest(words) COLLATE "C" AS word
+      FROM json_to_recordset(${JSON.stringify(owned)}) AS given (owner uuid, words text[])) used
+    WHERE (SELECT true FROM search_words WHERE word = used.word AND owner_id IS NULL) IS NULL
+    ON CONFLICT DO NOTHING`);
+}
+
+/**
+ * Every known word that is one slip from each typed one. None is preferred and none left out, so a
+ * word that only something unseen uses finds nothing and changes nothing: it cannot be detected.
+ */
+export async function readCorrections(
+  db: Queries,
+  typed: string[],
+): Promise<Map<string, string[]>> {
+  const words = [...new Set(typed.filter(isSpelt))];
+  const near = await db.all<{ word: string }>(sql`
+    SELECT DISTINCT word FROM search_words
+    WHERE with_deletions(word) && ARRAY(
+      SELECT unnest(with_deletions(typed)) FROM unnest(${words}::text[]) typed)`);
+  const known = near.map(({ word }) => word);
+  return new Map(words.map((word) => [word, known.filter((other) => oneSlipApart(word, other))]));
+}
