@@ -8,10 +8,19 @@ import { sql } from './sql';
 export interface Database extends Queries {
   /** For libraries that take a pool: migrations, the job queue, COPY. */
   pool: pg.Pool;
+  url: string;
+  /** Keeps `work` on one connection, for locks and settings that outlast a transaction. */
+  session<Result>(work: (session: Queries) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
+  /** Closes without waiting: running statements fail, as do all later ones. */
+  sever(): void;
 }
 
-const SESSION = '-c timezone=UTC -c datestyle=ISO -c jit=off -c random_page_cost=1.1';
+const SESSION = [
+  '-c timezone=UTC -c datestyle=ISO -c jit=off -c random_page_cost=1.1',
+  // The locks of a machine that vanishes are freed in half a minute, and not in two hours.
+  '-c tcp_keepalives_idle=15 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3',
+].join(' ');
 
 const POOLS = {
   /** Short statements, planned once for every member, that fail before a member gives up. */
@@ -53,15 +62,30 @@ function statementName(text: string): string {
   return name;
 }
 
+/** A statement that was prepared before a migration changed its result fails for good, with 0A000. */
+const spoilsConnection = (error: Error): boolean =>
+  !(error instanceof pg.DatabaseError) || error.severity === 'FATAL' || error.code === '0A000';
+
 function fail(cause: unknown): never {
   throw new DatabaseFailure(cause);
 }
 
 export function connect(url: string, purpose: keyof typeof POOLS): Database {
-  const pool = new pg.Pool({ connectionString: url, keepAlive: true, ...POOLS[purpose] });
+  const pool = new pg.Pool({
+    connectionString: url,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 15 * SECOND,
+    ...POOLS[purpose],
+  });
   // A lost connection fails its statement, or leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
+
+  const clients = new Set<pg.PoolClient>();
+  pool.on('connect', (client) => {
+    clients.add(client);
+    client.once('end', () => clients.delete(client));
+  });
 
   async function withConnection<Result>(
     work: (execute: Execute) => Promise<Result>,
@@ -72,7 +96,7 @@ export function connect(url: string, purpose: keyof typeof POOLS): Database {
       return await work(async ({ text, values }) => {
         if (broken) fail(broken);
         return client.query({ name: statementName(text), text, values }).catch((error: Error) => {
-          if (!(error instanceof pg.DatabaseError)) broken = error;
+          if (spoilsConnection(error)) broken = error;
           return fail(error);
         });
       });
@@ -100,6 +124,12 @@ export function connect(url: string, purpose: keyof typeof POOLS): Database {
   return {
     ...createQueries((statement) => withConnection((execute) => execute(statement)), transaction),
     pool,
+    url,
+    session: (work) => withConnection((execute) => work(createQueries(execute))),
     close: () => pool.end(),
+    sever() {
+      void pool.end();
+      for (const client of clients) client.connection.stream.destroy();
+    },
   };
 }
