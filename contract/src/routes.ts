@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import type { Method } from './endpoint';
+import type { Access, Endpoint, Method, RateClass } from './endpoint';
+import { aboutEndpoints } from './endpoints/about';
 import { avatarEndpoints, deletionEndpoints, emailChangeEndpoints } from './endpoints/account';
 import { archiveEndpoints } from './endpoints/archive';
 import { activityEndpoints, conversationEndpoints } from './endpoints/conversation';
@@ -17,6 +18,7 @@ import { artistEndpoints, memberWorkEndpoints, workEndpoints } from './endpoints
 export const API_PREFIX = '/api/v1';
 
 export const endpoints = {
+  ...aboutEndpoints,
   ...activityEndpoints,
   ...archiveEndpoints,
   ...artistEndpoints,
@@ -77,4 +79,11 @@ export function locate(
     return value === undefined ? placeholder : encodeURIComponent(value);
   });
   return { method, path: API_PREFIX + path };
+}
+
+/** Who may call a route and what it counts against, with the defaults filled in. */
+export function rulesOf(route: Route): { access: Access; rate: RateClass | undefined } {
+  const { access = 'member', rate }: Endpoint = endpoints[route];
+  const counted = access !== 'visitor' && locate(route).method !== 'GET';
+  return { access, rate: rate ?? (counted ? 'write' : undefined) };
 }

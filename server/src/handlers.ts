@@ -1,4 +1,5 @@
 import type { Endpoints } from '@taste-archive/contract';
+import { aboutHandlers } from './features/about';
 import { activityHandlers } from './features/activity';
 import { archiveHandlers } from './features/archive';
 import { artistHandlers } from './features/artists';
@@ -25,6 +26,7 @@ import { signInHandlers } from './privileged/sign-in/handlers';
 import type { Services } from './services';
 
 export const createHandlers = (services: Services): Handlers<Endpoints> => ({
+  ...aboutHandlers(services.contactEmail),
   ...activityHandlers,
   ...archiveHandlers,
   ...artistHandlers,

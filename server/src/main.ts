@@ -1,19 +1,28 @@
-import { readFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { createSecureContext } from 'node:tls';
 import { connect } from './db/database';
+import { closeGently } from './http/closing';
 import { RATE_LIMITS } from './http/rate-limits';
 import { startJobs } from './jobs/runner';
 import { smtpMailer } from './mail/mailer';
 import { WEB_APP_DIR } from './paths';
 import { loadBundledCatalog } from './privileged/catalog/bundled';
 import { runProgram } from './run-program';
-import { createServer } from './server';
-import { readSettings, Settings } from './settings';
+import { createServer, type Hosting } from './server';
+import { blame, readSettings, Settings } from './settings';
 import { openStorage } from './storage';
+
+async function readTls({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings): Promise<Hosting['tls']> {
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return undefined;
+  const tls = { cert: await readFile(TLS_CERT_FILE), key: await readFile(TLS_KEY_FILE) };
+  // Throws unless they are a certificate and its key.
+  createSecureContext(tls);
+  return tls;
+}
 
 runProgram(async () => {
   const settings = readSettings(Settings);
-  const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = settings;
-  const tls = cert && key ? { cert: readFileSync(cert), key: readFileSync(key) } : undefined;
+  const tls = await readTls(settings).catch(blame('TLS_CERT_FILE', 'TLS_KEY_FILE'));
 
   const storage = await openStorage(settings);
   await loadBundledCatalog(storage.bulkDb);
@@ -25,6 +34,7 @@ runProgram(async () => {
       mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, storage.log),
       secret: settings.SECRET,
       rateLimits: RATE_LIMITS,
+      contactEmail: settings.CONTACT_EMAIL,
     },
     {
       tls,
@@ -33,13 +43,14 @@ runProgram(async () => {
       webAppDir: WEB_APP_DIR,
     },
   );
-  const jobs = await startJobs(storage);
-  await server.listen({
-    host: settings.HOST ?? (tls ? '0.0.0.0' : '127.0.0.1'),
-    port: settings.PORT,
-  });
+  // The listeners stay, since a process manager and npm may each pass the signal on.
+  const signalled = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
+  await server.listen({ host: settings.HOST, port: settings.PORT }).catch(blame('HOST', 'PORT'));
+  const jobs = startJobs(storage);
 
-  await new Promise((stop) => process.once('SIGTERM', stop).once('SIGINT', stop));
-  await Promise.all([server.close(), jobs.stop()]);
-  await Promise.all([db.close(), storage.bulkDb.close()]);
+  await signalled;
+  storage.log.info('Stopping');
+  await Promise.all([closeGently(server), jobs.stop()]);
+  // A connection to a database or mail server that hangs would keep the process alive.
+  process.exit();
 });

@@ -1,10 +1,10 @@
-import { LIMITS } from '@taste-archive/contract';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { MINUTE } from './clock';
 import { sql } from './db/sql';
 import { createHandlers } from './handlers';
 import { serveApi } from './http/api';
 import { replyWithError } from './http/errors';
+import { guardLoad, SMALL_BODY_BYTES } from './http/load';
 import { secure } from './http/security';
 import { serveWebApp } from './http/web-app';
 import { serveAvatars } from './privileged/avatars/handlers';
@@ -29,18 +29,20 @@ export async function createServer(
     loggerInstance: log,
     // A request's address can hold what a member searched for.
     logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: LIMITS.jsonBytes,
+    bodyLimit: SMALL_BODY_BYTES,
     requestTimeout: 5 * MINUTE,
+    return503OnClosing: false,
     frameworkErrors: replyWithError,
   });
   server.setErrorHandler(replyWithError);
   await secure(server, hosting.publicUrl);
+  const load = guardLoad(server, services);
 
   server.get('/health', async () => {
     await services.db.run(sql`SELECT`);
     return { ready: true };
   });
-  await serveApi(server, createHandlers(services), services);
+  await serveApi(server, createHandlers(services), services, load);
   serveAvatars(server, services);
   await serveWebApp(server, hosting.webAppDir);
   return server;

@@ -16,4 +16,6 @@ export interface Services {
   /** Keys the HMAC of e-mailed codes. */
   secret: string;
   rateLimits: RateLimits;
+  /** Where anyone can reach the operator. */
+  contactEmail: string;
 }

@@ -1,3 +1,7 @@
+import { buildServer } from '../../dev/production-server';
 import { prepareTemplate } from '../support/databases';
 
-export const setup = () => prepareTemplate();
+export async function setup() {
+  const [cleanUp] = await Promise.all([prepareTemplate(), buildServer()]);
+  return cleanUp;
+}

@@ -51,11 +51,12 @@ export async function startWorld({ hosting = {}, rateLimits = {}, runJobs = fals
     log,
     secret: randomBytes(32).toString('hex'),
     rateLimits: { ...RATE_LIMITS, ...rateLimits },
+    contactEmail: 'hello@example.test',
   };
   const db = services.bulkDb;
   const server = await createServer(services, { trustProxy: ['127.0.0.1'], ...hosting });
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
-  const jobs = runJobs ? await startJobs(services) : undefined;
+  const jobs = runJobs ? startJobs(services) : undefined;
   const people = accounts(url, mailbox);
 
   return {

@@ -2,18 +2,21 @@ import multipart from '@fastify/multipart';
 import {
   ApiError,
   endpoints,
+  LIMITS,
   locate,
   ROUTES,
+  rulesOf,
   type Access,
   type Endpoint,
   type Endpoints,
 } from '@taste-archive/contract';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { narrowTo } from '../db/visibility';
 import { authenticate } from '../privileged/sign-in/sessions';
 import type { Services } from '../services';
 import type { Download, Handlers, Viewer } from './handler';
-import { readInput } from './input';
+import { measureBody, readInput } from './input';
+import type { LoadGuard } from './load';
 import { networkOf, spend } from './rate-limits';
 
 function authorize(viewer: Viewer, access: Access): void {
@@ -39,41 +42,45 @@ export async function serveApi(
   server: FastifyInstance,
   handlers: Handlers<Endpoints>,
   { db, clock, rateLimits }: Services,
+  load: LoadGuard,
 ): Promise<void> {
   await server.register(multipart);
+  server.decorateRequest('viewer', null);
 
   for (const route of ROUTES) {
     const endpoint: Endpoint = endpoints[route];
     const handle = handlers[route] as (call: object) => unknown;
     const { method, path } = locate(route);
-    const { access = 'member', rate = method === 'GET' ? undefined : 'write' } = endpoint;
+    const { access, rate } = rulesOf(route);
 
-    async function admit(
-      authorization: string | undefined,
-      networkAddress: string,
-      now: Date,
-    ): Promise<object> {
-      if (access === 'visitor') return {};
-      const viewer = await authenticate(db, authorization, now);
+    /** Runs before the body is read, so that a refused request costs no memory. */
+    async function admit(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+      const now = clock.now();
+      const viewer = await authenticate(db, request.headers.authorization, now);
       authorize(viewer, access);
+      load.reserve(measureBody(request, endpoint), viewer.id, reply);
       if (rate) {
         await spend(db, now, {
           [`${rate} by ${viewer.id}`]: rateLimits[rate].member,
-          [`${rate} from ${networkAddress}`]: rateLimits[rate].network,
+          [`${rate} from ${networkOf(request.ip)}`]: rateLimits[rate].network,
         });
       }
-      return { viewer, db: narrowTo(db, viewer.id) };
+      request.setDecorator('viewer', viewer);
     }
 
     server.route({
       method,
       url: path,
+      ...(access !== 'visitor' && { onRequest: [admit], bodyLimit: LIMITS.jsonBytes }),
       async handler(request, reply) {
-        const now = clock.now();
-        const networkAddress = networkOf(request.ip);
-        const caller = await admit(request.headers.authorization, networkAddress, now);
-        const input = await readInput(request, endpoint);
-        return send(reply, endpoint, await handle({ now, networkAddress, ...caller, ...input }));
+        const viewer = request.getDecorator<Viewer | null>('viewer');
+        const answer = await handle({
+          networkAddress: networkOf(request.ip),
+          ...(await readInput(request, endpoint)),
+          ...(viewer && { viewer, db: narrowTo(db, viewer.id) }),
+          now: clock.now(),
+        });
+        return send(reply, endpoint, answer);
       },
     });
   }

@@ -9,6 +9,7 @@ import {
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseFailure } from '../db/failure';
 import { STALE_CODE } from '../privileged/sign-in/codes';
+import { Overloaded } from './load';
 import { RateLimited } from './rate-limits';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -43,9 +44,11 @@ function explain(error: Error & { statusCode?: number }): ApiError {
 export function replyWithError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, fields } = explain(error);
   const { status, message: usualMessage } = ERRORS[code];
-  if (status >= 500)
+  if (error instanceof RateLimited || error instanceof Overloaded) {
+    reply.header('retry-after', error.retryAfterSeconds);
+  } else if (status >= 500) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  if (error instanceof RateLimited) reply.header('retry-after', error.retryAfterSeconds);
+  }
   const bare = code === 'unavailable' && message === usualMessage;
   reply
     .code(status)

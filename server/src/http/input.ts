@@ -3,11 +3,14 @@ import {
   Handle,
   Id,
   invalidField,
+  LIMITS,
   parseInput,
   type Endpoint,
 } from '@taste-archive/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+
+const MULTIPART_OVERHEAD_BYTES = 2 ** 16;
 
 const PARAM_SCHEMAS: Record<string, z.ZodType<string>> = {
   handle: z.string().toLowerCase().pipe(Handle),
@@ -24,6 +27,18 @@ function readParams(request: FastifyRequest): Record<string, string> {
   return params;
 }
 
+const fileTooLarge = (maxBytes: number): ApiError =>
+  new ApiError('too_large', { message: `The file is larger than ${maxBytes / 2 ** 20} MB` });
+
+/** The most that reading a request's body can hold. A file known to be too large is refused unread. */
+export function measureBody({ headers }: FastifyRequest, { upload }: Endpoint): number {
+  const limit = upload?.maxBytes ?? LIMITS.jsonBytes;
+  if (headers['transfer-encoding']) return limit;
+  const declared = Number(headers['content-length'] ?? 0);
+  if (upload && declared > limit + MULTIPART_OVERHEAD_BYTES) throw fileTooLarge(limit);
+  return Math.min(declared, limit);
+}
+
 async function readFile(
   request: FastifyRequest,
   maxBytes: number,
@@ -35,11 +50,7 @@ async function readFile(
   const part = await request.file({ limits, throwFileSizeLimit: false }).catch(noFile);
   if (part?.fieldname !== 'file') return noFile();
   const bytes = await part.toBuffer().catch(noFile);
-  if (part.file.truncated) {
-    throw new ApiError('too_large', {
-      message: `The file is larger than ${maxBytes / 2 ** 20} MB`,
-    });
-  }
+  if (part.file.truncated) throw fileTooLarge(maxBytes);
   return { name: part.filename, bytes };
 }
 

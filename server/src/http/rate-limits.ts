@@ -2,7 +2,7 @@ import { ApiError, type RateClass } from '@taste-archive/contract';
 import ipaddr from 'ipaddr.js';
 import { HOUR, SECOND, shift } from '../clock';
 import type { Queries } from '../db/queries';
-import { sql } from '../db/sql';
+import { empty, join, raw, sql, type Sql } from '../db/sql';
 
 /** Requests an hour. Many members can share a network address, so its limits are higher. */
 export type RateLimits = Record<RateClass, { member: number; network: number }> & {
@@ -35,18 +35,28 @@ export function networkOf(ip = ''): string {
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
-/** Counts a request under each key, and refuses it when any is past its limit for the hour. */
+/**
+ * Counts a request under each key in turn, and refuses it at the first that is past its limit for
+ * the hour. So one member's refused requests use up nothing that they share with others.
+ */
 export async function spend(
   db: Queries,
   now: Date,
   limitsByKey: Record<string, number>,
 ): Promise<void> {
-  const windows = await db.all<{ key: string; hits: number; endsAt: Date }>(sql`
-    INSERT INTO rate_windows AS w SELECT unnest(${Object.keys(limitsByKey)}::text[]), 1, ${shift(now, HOUR)}
-    ON CONFLICT (key) DO UPDATE SET
-      hits = CASE WHEN w.ends_at > ${now} THEN w.hits + 1 ELSE 1 END,
-      ends_at = CASE WHEN w.ends_at > ${now} THEN w.ends_at ELSE excluded.ends_at END
-    RETURNING key, hits, ends_at AS "endsAt"`);
-  const full = windows.find(({ key, hits }) => hits > (limitsByKey[key] ?? 0));
+  const step = (index: number): Sql => raw(`step${index}`);
+  const counts = Object.entries(limitsByKey).map(
+    ([key, limit], index) => sql`${step(index)} AS (
+      INSERT INTO rate_windows AS w SELECT ${key}, 1, ${shift(now, HOUR)}
+      ${index ? sql`FROM ${step(index - 1)} WHERE allowed` : empty}
+      ON CONFLICT (key) DO UPDATE SET
+        hits = CASE WHEN w.ends_at > ${now} THEN w.hits + 1 ELSE 1 END,
+        ends_at = CASE WHEN w.ends_at > ${now} THEN w.ends_at ELSE excluded.ends_at END
+      RETURNING hits <= ${limit}::float8 AS allowed, ends_at AS "endsAt")`,
+  );
+  const refusals = counts.map((_, index) => sql`SELECT * FROM ${step(index)} WHERE NOT allowed`);
+  const full = await db.first<{ endsAt: Date }>(
+    sql`WITH ${join(counts)} ${join(refusals, ' UNION ALL ')}`,
+  );
   if (full) throw new RateLimited(Math.ceil((full.endsAt.getTime() - now.getTime()) / SECOND));
 }

@@ -1,12 +1,17 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import staticFiles from '@fastify/static';
 import { ApiError } from '@taste-archive/contract';
 import type { FastifyInstance } from 'fastify';
 
+const PAGE = 'index.html';
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
 const NOT_A_SCREEN = /^\/(api|media|assets|_expo)\//;
 
 export async function serveWebApp(server: FastifyInstance, dir: string | undefined): Promise<void> {
-  if (dir) {
+  const built = dir && existsSync(join(dir, PAGE));
+  if (dir && !built) server.log.warn('The web app is not built, so only the API is served');
+  if (built) {
     await server.register(staticFiles, {
       root: dir,
       wildcard: false,
@@ -22,8 +27,8 @@ export async function serveWebApp(server: FastifyInstance, dir: string | undefin
   }
   // The app routes by itself, so the address of any screen opens its one page.
   server.setNotFoundHandler((request, reply) => {
-    if (!dir || request.method !== 'GET' || NOT_A_SCREEN.test(request.url))
+    if (!built || !['GET', 'HEAD'].includes(request.method) || NOT_A_SCREEN.test(request.url))
       throw new ApiError('not_found');
-    return reply.sendFile('index.html');
+    return reply.sendFile(PAGE);
   });
 }

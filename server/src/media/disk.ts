@@ -4,9 +4,18 @@ import type { MediaStore } from './store';
 
 export async function diskStore(dir: string): Promise<MediaStore> {
   await mkdir(dir, { recursive: true });
+  const remove = (name: string): Promise<void> => rm(join(dir, name), { force: true });
   return {
-    put: (name, bytes) => writeFile(join(dir, name), bytes, { flush: true }),
+    async put(name, bytes) {
+      try {
+        await writeFile(join(dir, name), bytes, { flush: true });
+      } catch (error) {
+        // A full disk leaves half a file.
+        await remove(name);
+        throw error;
+      }
+    },
     get: (name) => readFile(join(dir, name)),
-    remove: (name) => rm(join(dir, name), { force: true }),
+    remove,
   };
 }
