@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
-import { saveKeys, selectExternalIds, type CatalogRecord } from './keys';
+import { keysOf, saveKeys, selectExternalIds, type CatalogRecord } from './keys';
 
 export interface ArtistRecord extends CatalogRecord {
   name: string;
@@ -53,5 +53,5 @@ export async function saveArtists(tx: Queries, artists: ArtistRecord[]): Promise
       name = excluded.name, alt_names = excluded.alt_names, image_url = excluded.image_url,
       birth_year = excluded.birth_year, birth_place = excluded.birth_place, bio = excluded.bio,
       source = excluded.source, operator_fields = excluded.operator_fields`);
-  await saveKeys(tx, 'artist', artists, namesOf);
+  await saveKeys(tx, 'artist', artists, (artist) => keysOf(namesOf(artist)));
 }

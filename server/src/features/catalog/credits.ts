@@ -3,7 +3,6 @@ import { sql } from '../../db/sql';
 import { sameNameKey } from '../../text/normalise';
 import { newArtist, saveArtists, type ArtistRecord } from './artist-records';
 import { keysOf } from './keys';
-import { samePerson } from './same-person';
 import type { Credit, WorkRecord } from './work-records';
 
 /** A credit whose artist may be known only by name. */
@@ -71,11 +70,7 @@ export async function resolveCredits<Wanted extends { work: WorkRecord; credits:
   function resolve(credit: NamedCredit, work: WorkRecord): Omit<Credit, 'role'> {
     if (credit.artistId) return { artist: credit.artist, artistId: credit.artistId };
     const key = sameNameKey(credit.artist);
-    const namesakes = byKey.get(key) ?? [];
-    const speltOtherwise = work.credits.find(({ artist }) => samePerson(artist, credit.artist));
-    if (speltOtherwise && namedBy === 'catalog' && !namesakes.some(isCreditedOn(work)))
-      return speltOtherwise;
-    const chosen = choose(namesakes, credit, work);
+    const chosen = choose(byKey.get(key) ?? [], credit, work);
     if (chosen && (chosen.source === 'bundled' || namedBy === 'member'))
       return { artist: chosen.name, artistId: chosen.id };
     const artist = toSave.get(key) ?? {

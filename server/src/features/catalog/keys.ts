@@ -35,18 +35,18 @@ export function selectExternalIds(kind: Kind, id: Sql): Sql {
       WHERE ${recordId} = ${id} GROUP BY scheme) schemes)`;
 }
 
-/** Replaces the names and external ids that records are recognised by. */
+/** Replaces the keys and external ids that records are recognised by. */
 export async function saveKeys<Saved extends CatalogRecord>(
   tx: Queries,
   kind: Kind,
   records: Saved[],
-  namesOf: (record: Saved) => string[],
+  keysOfRecord: (record: Saved) => string[],
 ): Promise<void> {
   const { keys, externalIds, recordId } = tablesOf(kind);
   const ids = records.map(({ id }) => id);
   const rows = records.map((record) => ({
     id: record.id,
-    keys: keysOf(namesOf(record)),
+    keys: keysOfRecord(record),
     schemes: record.externalIds,
   }));
   for (const table of [keys, externalIds])

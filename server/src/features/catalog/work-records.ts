@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { WorkType } from '@taste-archive/contract';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
-import { saveKeys, selectExternalIds, type CatalogRecord } from './keys';
+import { markedShortKey } from './book-titles';
+import { keysOf, saveKeys, selectExternalIds, type CatalogRecord } from './keys';
 
 export interface Credit {
   role: string;
@@ -57,6 +58,11 @@ export interface Titled {
 export const titlesOf = ({ title, originalTitle, altTitles = [] }: Titled): string[] =>
   originalTitle ? [title, originalTitle, ...altTitles] : [title, ...altTitles];
 
+export function workKeysOf(work: Titled & { type: WorkType }): string[] {
+  const keys = keysOf(titlesOf(work));
+  return work.type === 'book' ? [...keys, markedShortKey(work.title)] : keys;
+}
+
 export const isCreator = ({ role }: { role: string }): boolean => role !== 'cast';
 
 export const creatorsOf = ({
@@ -108,5 +114,5 @@ export async function saveWorks(tx: Queries, works: WorkRecord[]): Promise<void>
   await tx.run(sql`DELETE FROM credits WHERE work_id = ANY (${ids})`);
   await tx.run(sql`
     INSERT INTO credits SELECT * FROM json_populate_recordset(NULL::credits, ${JSON.stringify(credits)})`);
-  await saveKeys(tx, 'work', works, titlesOf);
+  await saveKeys(tx, 'work', works, workKeysOf);
 }

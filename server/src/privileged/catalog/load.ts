@@ -6,7 +6,8 @@ import type { Entry } from './line';
 import { matchArtists, matchWorks, prepareMatching } from './match';
 import { stageLines } from './stage';
 import type { Origin } from './update';
-import { artistWriter, workWriter, writeLines, type Tally } from './write';
+import { writeLines, type Tally } from './write';
+import { artistWriter, workWriter } from './writers';
 
 export interface Progress {
   step: 'Reading' | 'Matching' | 'Writing';

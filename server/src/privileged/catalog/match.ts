@@ -116,6 +116,6 @@ export async function matchWorks(tx: Queries): Promise<void> {
     sql`
     SELECT l.id, w.id
     FROM ${unmatched('work')} l, unnest(keys) key JOIN work_keys USING (key) JOIN works w ON w.id = work_id
-    WHERE w.type = l.type AND coalesce(abs(w.release_year - l.year) <= 1, true)`,
+    WHERE w.type = l.type AND (w.type = 'book' OR coalesce(abs(w.release_year - l.year) <= 1, true))`,
   );
 }

@@ -3,7 +3,7 @@ import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
 import { namesOf } from '../../features/catalog/artist-records';
 import { keysOf } from '../../features/catalog/keys';
-import { creatorsOf, titlesOf } from '../../features/catalog/work-records';
+import { workKeysOf } from '../../features/catalog/work-records';
 import { BATCH_SIZE, readBatches } from './batches';
 import type { Entry } from './line';
 
@@ -17,8 +17,7 @@ function stagedRow({ place, line }: Entry): object {
     kind: 'work',
     type: line.type,
     year: line.year,
-    keys: keysOf(titlesOf(line)),
-    creator_keys: keysOf(creatorsOf(line)),
+    keys: workKeysOf(line),
     has_artist_ids: line.credits?.some(({ artistId }) => artistId),
   };
 }
@@ -69,8 +68,8 @@ export async function stageLines(
 ): Promise<number> {
   await tx.run(sql`
     CREATE TEMPORARY TABLE lines (
-      kind text, id text COLLATE "C", type text, year integer, keys text[], creator_keys text[],
-      external_ids json, has_artist_ids boolean, place text, line json
+      kind text, id text COLLATE "C", type text, year integer, keys text[], external_ids json,
+      has_artist_ids boolean, place text, line json
     ) ON COMMIT DROP`);
   const batch: Entry[] = [];
   let read = 0;
