@@ -13,6 +13,7 @@ import { postEndpoints } from './endpoints/posts';
 import { recordEndpoints } from './endpoints/records';
 import { searchEndpoints } from './endpoints/search';
 import { signInEndpoints } from './endpoints/sign-in';
+import { tasteEndpoints } from './endpoints/taste';
 import { artistEndpoints, memberWorkEndpoints, workEndpoints } from './endpoints/works';
 
 export const API_PREFIX = '/api/v1';
@@ -40,6 +41,7 @@ export const endpoints = {
   ...reportEndpoints,
   ...searchEndpoints,
   ...signInEndpoints,
+  ...tasteEndpoints,
   ...workEndpoints,
 };
 

@@ -14,9 +14,12 @@ CREATE TABLE posts (
   edited_at timestamptz(3),
   CONSTRAINT posts_have_verdict CHECK (rating IS NOT NULL OR body IS NOT NULL)
 );
-CREATE INDEX posts_by_author ON posts (author_id, created_at, id);
 CREATE INDEX posts_by_work ON posts (work_id, created_at, id);
-CREATE INDEX posts_by_author_work ON posts (author_id, work_id) INCLUDE (rating, published);
+-- A member's records are filtered, counted and compared from these two, however scattered they lie.
+CREATE INDEX posts_by_author ON posts (author_id, created_at, id)
+  INCLUDE (work_id, rating, consumed_on, published);
+CREATE INDEX posts_by_author_work ON posts (author_id, work_id, created_at DESC, id DESC)
+  INCLUDE (rating, consumed_on, published);
 -- The feeds choose their posts from these two alone, without reading the table.
 CREATE INDEX feed_by_time ON posts (created_at, id) INCLUDE (author_id)
   WHERE published AND import_id IS NULL;

@@ -11,9 +11,10 @@ import { listItemHandlers } from './features/list-items';
 import { listHandlers } from './features/lists';
 import { peopleHandlers } from './features/people';
 import { postHandlers } from './features/posts';
-import { recordHandlers } from './features/records';
+import { recordHandlers } from './features/records/handlers';
 import { reportHandlers } from './features/reports';
 import { searchHandlers } from './features/search/handlers';
+import { tasteHandlers } from './features/taste/handlers';
 import { workHandlers } from './features/works';
 import type { Handlers } from './http/handler';
 import { avatarHandlers } from './privileged/avatars/handlers';
@@ -48,5 +49,6 @@ export const createHandlers = (services: Services): Handlers<Endpoints> => ({
   ...reportHandlers,
   ...searchHandlers,
   ...signInHandlers(services),
+  ...tasteHandlers,
   ...workHandlers,
 });

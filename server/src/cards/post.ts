@@ -1,4 +1,4 @@
-import { isoTime, sql } from '../db/sql';
+import { isoTime, sql, type Sql } from '../db/sql';
 import { VIEWER } from '../db/visibility';
 import { userById } from './user';
 import { workById } from './work';
@@ -12,3 +12,5 @@ export const postCard = sql`json_build_object(
   'likeCount', (SELECT count(*) FROM likes WHERE post_id = p.id),
   'commentCount', (SELECT count(*) FROM comments WHERE post_id = p.id),
   'liked', (SELECT count(*) > 0 FROM likes WHERE post_id = p.id AND user_id = ${VIEWER}))`;
+
+export const postById = (id: Sql): Sql => sql`(SELECT ${postCard} FROM posts p WHERE p.id = ${id})`;

@@ -1,5 +1,5 @@
 import { PAGE_SIZE, type feedEndpoints } from '@taste-archive/contract';
-import { postCard } from '../cards/post';
+import { postById } from '../cards/post';
 import { FOLLOWEES } from '../db/followed-first';
 import { afterCursor, newestFirst, orderBy, PAGE_LIMIT, readPage } from '../db/paging';
 import { raw, sql, type Sql } from '../db/sql';
@@ -39,7 +39,7 @@ export const feedHandlers: Handlers<typeof feedEndpoints> = {
   'GET /feed'({ query: { scope, cursor }, db }) {
     const posts = feedPosts(cursor);
     return readPage(db, {
-      item: sql`(SELECT ${postCard} FROM posts p WHERE p.id = chosen.id)`,
+      item: postById(sql`chosen.id`),
       from: sql`(${scope === 'following' ? followedPosts(posts) : posts}) chosen`,
       order: newestFirst('chosen.created_at', 'chosen.id'),
       cursor: undefined,

@@ -8,17 +8,17 @@ import { sql } from '../db/sql';
 import { VIEWER } from '../db/visibility';
 import type { Handlers } from '../http/handler';
 import { readArchivers } from './archivers';
+import { averageOf, histogramOf, total } from './histogram';
 import { findWorkId } from './lookups';
 
 type RatingSummary = Pick<WorkDetail, 'ratingCount' | 'averageRating' | 'histogram'>;
 
 function summarise(countsByRating: Record<number, number> | null): RatingSummary {
-  const histogram = Array.from({ length: 10 }, (_, step) => countsByRating?.[(step + 1) / 2] ?? 0);
-  const ratingCount = histogram.reduce((sum, count) => sum + count);
-  if (ratingCount < RATINGS_FOR_AVERAGE)
-    return { ratingCount, averageRating: null, histogram: null };
-  const stars = histogram.reduce((sum, count, step) => sum + (count * (step + 1)) / 2, 0);
-  return { ratingCount, averageRating: stars / ratingCount, histogram };
+  const histogram = histogramOf(countsByRating);
+  const ratingCount = total(histogram);
+  return ratingCount < RATINGS_FOR_AVERAGE
+    ? { ratingCount, averageRating: null, histogram: null }
+    : { ratingCount, averageRating: averageOf(histogram), histogram };
 }
 
 export const workHandlers: Handlers<typeof workEndpoints> = {

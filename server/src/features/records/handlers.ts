@@ -1,0 +1,37 @@
+import type { recordEndpoints } from '@taste-archive/contract';
+import { artistById } from '../../cards/artist';
+import { postById } from '../../cards/post';
+import { workById } from '../../cards/work';
+import { sql } from '../../db/sql';
+import type { Handlers } from '../../http/handler';
+import { findMemberId } from '../lookups';
+import { dateMatches } from './filter';
+import { readRecords } from './page';
+import { latestRatings } from './ratings';
+
+export const recordHandlers: Handlers<typeof recordEndpoints> = {
+  async 'GET /users/:handle/posts'({ params, query, db }) {
+    const memberId = await findMemberId(db, params.handle);
+    const select = sql`SELECT * FROM posts p WHERE p.author_id = ${memberId} AND ${dateMatches(query)}`;
+    return readRecords(db, { select, item: postById(sql`r.id`) }, query);
+  },
+
+  async 'GET /users/:handle/archive'({ params, query, db }) {
+    const memberId = await findMemberId(db, params.handle);
+    const ratings = latestRatings(memberId);
+    // Unless the page is chosen by rating, nothing reads the join, and PostgreSQL leaves it out.
+    const byRating = query.rating || query.sort === 'highest' || query.sort === 'lowest';
+    const select = sql`
+      SELECT e.*, e.target_id AS id, ${byRating ? sql`rating` : sql`NULL::real`} AS rating, '' AS body
+      FROM archive_entries e LEFT JOIN ${ratings} rated ON rated.work_id = e.target_id
+      WHERE e.user_id = ${memberId} AND e.shelf = ${query.filter}`;
+    const target =
+      query.filter === 'artists'
+        ? sql`'artist', ${artistById(sql`r.id`)}`
+        : sql`'work', ${workById(sql`r.id`)},
+          'rating', (SELECT rating FROM ${ratings} rated WHERE work_id = r.id)`;
+    const item = sql`json_build_object(
+      'kind', r.kind, 'seenOn', r.seen_on, 'visibility', r.visibility, ${target})`;
+    return readRecords(db, { select, item }, query);
+  },
+};

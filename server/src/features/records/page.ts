@@ -1,0 +1,55 @@
+import type { Page, RecordFilter } from '@taste-archive/contract';
+import {
+  afterCursor,
+  newestFirst,
+  oldestFirst,
+  orderBy,
+  readPage,
+  type Order,
+} from '../../db/paging';
+import type { Queries } from '../../db/queries';
+import { sql, type Sql } from '../../db/sql';
+import { when, workIsFoundBy, workMatches } from './filter';
+
+const newest = newestFirst('r.created_at', 'r.id');
+const byRank = (rank: string): Order => ({ ...newest, keys: [[rank, 'real'], ...newest.keys] });
+
+/** Equal ratings go newest first, and records with no rating come last either way. */
+const RANKS = sql`coalesce(rating, 0) AS praise, coalesce(6 - rating, 0)::real AS blame`;
+
+const ORDERS: Record<NonNullable<RecordFilter['sort']>, Order> = {
+  newest,
+  oldest: oldestFirst('r.created_at', 'r.id'),
+  highest: byRank('praise'),
+  lowest: byRank('blame'),
+};
+
+interface Records {
+  /** Selects `id, work_id, rating, body, created_at`, and whatever `item` needs of `r`. */
+  select: Sql;
+  item: Sql;
+}
+
+/** A page of one member's posts or archive entries. */
+export function readRecords<Item>(
+  db: Queries,
+  { select, item }: Records,
+  { cursor, sort = 'newest', q, rating, ...filter }: RecordFilter & { cursor?: string },
+): Promise<Page<Item>> {
+  const order = ORDERS[sort];
+  const workId = sql`r.work_id`;
+  const found = q
+    ? sql`(strpos(lower(r.body), lower(${q})) > 0 OR ${workIsFoundBy(workId, q)})`
+    : sql`true`;
+  return readPage(db, {
+    item,
+    // OFFSET 0 has the records sorted first, so that works are looked up only until the page is full.
+    from: sql`(
+      SELECT * FROM (SELECT *, ${RANKS} FROM (${select}) r) r
+      WHERE ${when(rating, sql`r.rating = ${rating}`)} AND ${afterCursor(order, cursor)}
+      ${orderBy(order)} OFFSET 0) r`,
+    where: sql`${workMatches(workId, filter)} AND ${found}`,
+    order,
+    cursor: undefined,
+  });
+}
