@@ -25,6 +25,7 @@ function movableClock() {
     advance: (milliseconds) => (offset += milliseconds),
     freeze: () => (frozenAt = Date.now()),
     thaw: () => (frozenAt = undefined),
+    set: (date) => (frozenAt = date && date.getTime() - offset),
   };
 }
 
