@@ -51,3 +51,9 @@ export async function createDatabase(name: string, template = 'template0'): Prom
 export async function dropDatabase(name: string): Promise<void> {
   await onServer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
 }
+
+export async function renameDatabase(name: string, newName: string): Promise<void> {
+  await onServer(
+    `ALTER DATABASE ${pg.escapeIdentifier(name)} RENAME TO ${pg.escapeIdentifier(newName)}`,
+  );
+}
