@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
 import { keysOf, saveKeys, selectExternalIds, type CatalogRecord } from './keys';
+import { refreshWorksOf } from './work-records';
 
 export interface ArtistRecord extends CatalogRecord {
   name: string;
@@ -40,11 +41,11 @@ export const readArtists = (db: Queries, ids: string[]): Promise<ArtistRecord[]>
       ${selectExternalIds('artist', sql`a.id`)} AS "externalIds"
     FROM artists a WHERE id = ANY (${ids})`);
 
-/** Adds or replaces artists, with everything that is derived from them. */
+/** Adds or replaces artists. Search ranks them by their works, so index them once those are saved. */
 export async function saveArtists(tx: Queries, artists: ArtistRecord[]): Promise<void> {
   if (!artists.length) return;
-  await tx.run(sql`
-    INSERT INTO artists (
+  const saved = await tx.all<{ id: string; renamed: boolean | null }>(sql`
+    INSERT INTO artists AS a (
       id, name, alt_names, image_url, birth_year, birth_place, bio, source, operator_fields)
     SELECT * FROM json_to_recordset(${JSON.stringify(artists)}) AS (
       id uuid, name text, "altNames" text[], image text, "birthYear" smallint, "birthPlace" text,
@@ -52,6 +53,11 @@ export async function saveArtists(tx: Queries, artists: ArtistRecord[]): Promise
     ON CONFLICT (id) DO UPDATE SET
       name = excluded.name, alt_names = excluded.alt_names, image_url = excluded.image_url,
       birth_year = excluded.birth_year, birth_place = excluded.birth_place, bio = excluded.bio,
-      source = excluded.source, operator_fields = excluded.operator_fields`);
+      source = excluded.source, operator_fields = excluded.operator_fields
+    RETURNING id, name <> (SELECT name FROM artists before WHERE before.id = a.id) AS renamed`);
   await saveKeys(tx, 'artist', artists, (artist) => keysOf(namesOf(artist)));
+  await refreshWorksOf(
+    tx,
+    saved.filter(({ renamed }) => renamed).map(({ id }) => id),
+  );
 }

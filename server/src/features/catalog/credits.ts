@@ -1,6 +1,7 @@
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
 import { sameNameKey } from '../../text/normalise';
+import { indexArtists } from '../search/indexing';
 import { newArtist, saveArtists, type ArtistRecord } from './artist-records';
 import { keysOf } from './keys';
 import type { Credit, WorkRecord } from './work-records';
@@ -85,6 +86,13 @@ export async function resolveCredits<Wanted extends { work: WorkRecord; credits:
     ...item,
     credits: item.credits.map((credit) => ({ ...resolve(credit, item.work), role: credit.role })),
   }));
-  await saveArtists(tx, [...toSave.values()]);
+  const artists = [...toSave.values()];
+  await saveArtists(tx, artists);
+  // A load indexes its artists at the end. A member's have no popular works to wait for.
+  if (source === 'member')
+    await indexArtists(
+      tx,
+      artists.map(({ id }) => id),
+    );
   return resolved;
 }

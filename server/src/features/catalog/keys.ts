@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { Queries } from '../../db/queries';
 import { raw, sql, type Sql } from '../../db/sql';
 import { sameNameKey } from '../../text/normalise';
@@ -25,7 +26,7 @@ export const tablesOf = (
   recordId: raw(`${kind}_id`),
 });
 
-export const keysOf = (names: string[]): string[] => [...new Set(names.map(sameNameKey))];
+export const keysOf = (names: string[]): string[] => uniq(uniq(names).map(sameNameKey));
 
 export function selectExternalIds(kind: Kind, id: Sql): Sql {
   const { externalIds, recordId } = tablesOf(kind);

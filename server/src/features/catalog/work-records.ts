@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { WorkType } from '@taste-archive/contract';
+import { chunk } from 'es-toolkit';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
+import { indexWorks } from '../search/indexing';
 import { markedShortKey } from './book-titles';
 import { keysOf, saveKeys, selectExternalIds, type CatalogRecord } from './keys';
+
+const ARTISTS_AT_A_TIME = 100;
 
 export interface Credit {
   role: string;
@@ -87,7 +91,10 @@ export const readWorks = (db: Queries, ids: string[]): Promise<WorkRecord[]> =>
 export async function saveWorks(tx: Queries, works: WorkRecord[]): Promise<void> {
   if (!works.length) return;
   const ids = works.map(({ id }) => id);
-  const rows = works.map((work) => ({ ...work, creator: creatorsOf(work).join(', ') || null }));
+  const rows = works.map(({ credits, ...work }) => ({
+    ...work,
+    creatorIds: [...new Set(credits.filter(isCreator).map(({ artistId }) => artistId))],
+  }));
   const credits = works.flatMap(({ id, credits }) =>
     credits.map(({ role, artistId }, position) => ({
       work_id: id,
@@ -98,12 +105,16 @@ export async function saveWorks(tx: Queries, works: WorkRecord[]): Promise<void>
   );
   await tx.run(sql`
     INSERT INTO works (
-      id, type, title, original_title, alt_titles, release_year, creator, genres, description,
-      artwork_url, popularity, source, operator_fields, created_by, imported)
-    SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS (
+      id, type, title, original_title, alt_titles, release_year, genres, description, artwork_url,
+      popularity, source, operator_fields, created_by, imported, creator)
+    SELECT id, type, title, "originalTitle", "altTitles", year, genres, description, artwork,
+      popularity, source, "operatorFields", "createdBy", imported, (
+        SELECT string_agg((SELECT name FROM artists WHERE id = artist_id), ', ')
+        FROM unnest("creatorIds") artist_id)
+    FROM json_to_recordset(${JSON.stringify(rows)}) AS (
       id uuid, type text, title text, "originalTitle" text, "altTitles" text[], year smallint,
-      creator text, genres text[], description text, artwork text, popularity real, source text,
-      "operatorFields" text[], "createdBy" uuid, imported boolean)
+      genres text[], description text, artwork text, popularity real, source text,
+      "operatorFields" text[], "createdBy" uuid, imported boolean, "creatorIds" uuid[])
     ON CONFLICT (id) DO UPDATE SET
       type = excluded.type, title = excluded.title, original_title = excluded.original_title,
       alt_titles = excluded.alt_titles, release_year = excluded.release_year,
@@ -115,4 +126,15 @@ export async function saveWorks(tx: Queries, works: WorkRecord[]): Promise<void>
   await tx.run(sql`
     INSERT INTO credits SELECT * FROM json_populate_recordset(NULL::credits, ${JSON.stringify(credits)})`);
   await saveKeys(tx, 'work', works, workKeysOf);
+  await indexWorks(tx, ids);
+}
+
+/** A work's creator line and search terms hold the names of its artists. */
+export async function refreshWorksOf(tx: Queries, artistIds: string[]): Promise<void> {
+  for (const someArtistIds of chunk(artistIds, ARTISTS_AT_A_TIME)) {
+    const { ids } = await tx.one<{ ids: string[] }>(
+      sql`SELECT ARRAY(SELECT work_id FROM credits WHERE artist_id = ANY (${someArtistIds})) AS ids`,
+    );
+    await saveWorks(tx, await readWorks(tx, ids));
+  }
 }

@@ -84,18 +84,6 @@ async function matchByIds(tx: Queries, kind: Kind): Promise<void> {
   );
 }
 
-/** `matches` will hold the stored record of every line that has one. */
-export async function prepareMatching(tx: Queries): Promise<void> {
-  await tx.run(sql`
-    CREATE TEMPORARY TABLE matches (
-      kind text, line_id text COLLATE "C", record_id uuid UNIQUE, PRIMARY KEY (line_id, kind)
-    ) ON COMMIT DROP`);
-  await tx.run(sql`
-    CREATE TEMPORARY TABLE candidates (
-      line_id text COLLATE "C", record_id uuid, kept_id uuid, distance integer
-    ) ON COMMIT DROP`);
-}
-
 export async function matchArtists(tx: Queries): Promise<void> {
   await matchByIds(tx, 'artist');
   await matchNearest(

@@ -66,11 +66,6 @@ export async function stageLines(
   entries: AsyncIterable<Entry> | Iterable<Entry>,
   onRead: (count: number) => void,
 ): Promise<number> {
-  await tx.run(sql`
-    CREATE TEMPORARY TABLE lines (
-      kind text, id text COLLATE "C", type text, year integer, keys text[], external_ids json,
-      has_artist_ids boolean, place text, line json
-    ) ON COMMIT DROP`);
   const batch: Entry[] = [];
   let read = 0;
   for await (const entry of entries) {

@@ -13,17 +13,27 @@ import {
   saveWorks,
   type WorkRecord,
 } from '../../features/catalog/work-records';
-import { BATCH_SIZE } from './batches';
+import { indexArtists } from '../../features/search/indexing';
+import { readBatches } from './batches';
 import type { ArtistLine, WorkLine } from './line';
 import { creditsOf, readOwnArtists } from './own-artists';
 import { updatedArtist, updatedWork } from './update';
 import type { Writer } from './write';
 
-/** A work's creator line and search terms hold its artists' names. */
-async function saveWorksAgain(tx: Queries, artistIds: string[]): Promise<void> {
-  const { ids } = await tx.one<{ ids: string[] }>(sql`
-    SELECT ARRAY(SELECT DISTINCT work_id FROM credits WHERE artist_id = ANY (${artistIds})) AS ids`);
-  while (ids.length) await saveWorks(tx, await readWorks(tx, ids.splice(0, BATCH_SIZE)));
+async function touchArtists(tx: Queries, ids: string[]): Promise<void> {
+  await tx.run(sql`INSERT INTO touched_artists SELECT unnest(${[...new Set(ids)]}::uuid[])`);
+}
+
+/** Search ranks an artist by their works, so each is indexed once, after all of those. */
+export async function indexTouchedArtists(tx: Queries): Promise<void> {
+  for await (const rows of readBatches<{ id: string }>(
+    tx,
+    sql`SELECT DISTINCT id FROM touched_artists`,
+  ))
+    await indexArtists(
+      tx,
+      rows.map(({ id }) => id),
+    );
 }
 
 export const artistWriter: Writer<ArtistLine, ArtistRecord> = {
@@ -31,12 +41,11 @@ export const artistWriter: Writer<ArtistLine, ArtistRecord> = {
   read: readArtists,
   create: ({ name }) => newArtist(name, 'bundled'),
   update: (_, changes) => changes.map(updatedArtist),
-  async save(tx, artists, before) {
+  async save(tx, artists) {
     await saveArtists(tx, artists);
-    const renamed = artists.filter(({ id, name }) => name !== (before.get(id)?.name ?? name));
-    await saveWorksAgain(
+    await touchArtists(
       tx,
-      renamed.map(({ id }) => id),
+      artists.map(({ id }) => id),
     );
   },
 };
@@ -55,5 +64,11 @@ export const workWriter: Writer<WorkLine, WorkRecord> = {
     const resolved = await resolveCredits(tx, wanted, 'catalog');
     return resolved.map(({ change, credits }) => updatedWork(change, credits));
   },
-  save: saveWorks,
+  async save(tx, works) {
+    await saveWorks(tx, works);
+    await touchArtists(
+      tx,
+      works.flatMap(({ credits }) => credits.map(({ artistId }) => artistId)),
+    );
+  },
 };
