@@ -67,3 +67,31 @@ CREATE TRIGGER unindex AFTER DELETE ON lists FOR EACH ROW EXECUTE FUNCTION unind
 CREATE TRIGGER unindex AFTER DELETE ON users FOR EACH ROW EXECUTE FUNCTION unindex_row();
 CREATE TRIGGER unindex_erased AFTER UPDATE OF handle ON users FOR EACH ROW
   WHEN (NEW.handle IS NULL) EXECUTE FUNCTION unindex_row();
+
+-- A copy of the member-added works that anyone may be offered, for when the catalog cannot be read.
+CREATE TABLE spare_works (
+  id uuid PRIMARY KEY REFERENCES works ON DELETE CASCADE,
+  type text NOT NULL,
+  title text NOT NULL,
+  release_year smallint,
+  creator text,
+  genres text[] NOT NULL,
+  artwork_url text,
+  popularity real NOT NULL,
+  source text NOT NULL
+);
+
+CREATE FUNCTION copy_to_spare_works() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM spare_works WHERE id = NEW.id;
+  IF NEW.source = 'member' AND NOT NEW.imported AND NOT NEW.hidden AND NEW.merged_into IS NULL THEN
+    INSERT INTO spare_works VALUES (
+      NEW.id, NEW.type, NEW.title, NEW.release_year, NEW.creator, NEW.genres, NEW.artwork_url,
+      NEW.popularity, NEW.source);
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER copy_added AFTER INSERT ON works FOR EACH ROW
+  WHEN (NEW.source = 'member') EXECUTE FUNCTION copy_to_spare_works();
+CREATE TRIGGER copy_changed AFTER UPDATE ON works FOR EACH ROW
+  WHEN ('member' IN (OLD.source, NEW.source)) EXECUTE FUNCTION copy_to_spare_works();

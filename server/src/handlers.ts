@@ -13,7 +13,6 @@ import { peopleHandlers } from './features/people';
 import { postHandlers } from './features/posts';
 import { recordHandlers } from './features/records/handlers';
 import { reportHandlers } from './features/reports';
-import { searchHandlers } from './features/search/handlers';
 import { tasteHandlers } from './features/taste/handlers';
 import { workHandlers } from './features/works';
 import type { Handlers } from './http/handler';
@@ -23,6 +22,7 @@ import { emailChangeHandlers } from './privileged/email-change';
 import { meHandlers } from './privileged/me';
 import { moderationHandlers } from './privileged/moderation/handlers';
 import { mergeHandlers } from './privileged/moderation/merge';
+import { searchHandlers } from './privileged/search';
 import { signInHandlers } from './privileged/sign-in/handlers';
 import type { Services } from './services';
 
@@ -47,7 +47,7 @@ export const createHandlers = (services: Services): Handlers<Endpoints> => ({
   ...postHandlers,
   ...recordHandlers,
   ...reportHandlers,
-  ...searchHandlers,
+  ...searchHandlers(services),
   ...signInHandlers(services),
   ...tasteHandlers,
   ...workHandlers,

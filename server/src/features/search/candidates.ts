@@ -1,18 +1,9 @@
 import type { Queries } from '../../db/queries';
-import { sql, type Sql } from '../../db/sql';
+import { sql } from '../../db/sql';
 import type { NameRow } from './entries';
 import { lookupFor, type Query } from './query';
-import { KINDS, tierQueries, type Kind } from './terms';
-
-/** What is searched. */
-export interface Source {
-  kind: Kind;
-  /** FROM and WHERE for the thing with the id `n.id`, if the viewer may be offered it. */
-  offered: Sql;
-  card: Sql;
-  /** From 0 to 100, where it changes too often to be indexed. */
-  popularity?: Sql;
-}
+import { lookUp, type Source } from './sources';
+import { KINDS, tierQueries } from './terms';
 
 export type Candidate = Omit<NameRow, 'key' | 'terms'>;
 
@@ -25,10 +16,11 @@ const LAST_CHARACTER = '\u{10ffff}';
  */
 export async function readCandidates(
   db: Queries,
-  { kind, offered, popularity = sql`n.popularity` }: Source,
+  source: Source,
   query: Query,
   limit: number,
 ): Promise<{ candidates: Candidate[]; complete: boolean }> {
+  const { kind, popularity = sql`n.popularity` } = source;
   const { wholeKeys, keyStart, wordGroups } = lookupFor(query);
   const candidates = await db.all<Candidate & { way: string }>(sql`
     SELECT way, found.* FROM unnest(${WAYS}::text[]) way, LATERAL (
@@ -49,7 +41,7 @@ export async function readCandidates(
           SELECT * FROM search_names WHERE terms @@ next_tier ORDER BY popularity DESC, id) named
         WHERE way = 'words'
         OFFSET 0
-      ) n, LATERAL (SELECT ${popularity} AS popularity FROM ${offered} OFFSET 0) thing
+      ) n, ${lookUp(source, sql`n.id`, sql`${popularity} AS popularity`)} thing
       LIMIT ${limit}) found`);
   const complete = WAYS.every((way) => candidates.filter((row) => row.way === way).length < limit);
   return { candidates, complete };

@@ -3,13 +3,20 @@ import { z } from 'zod';
 import { decodeCursor, encodeCursor } from '../../db/cursor';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
-import { readCandidates, type Source } from './candidates';
+import { readCandidates } from './candidates';
 import { parseQuery, type Query } from './query';
 import { score } from './score';
+import { lookUp, type Source } from './sources';
 import { readCorrections } from './spelling';
 
-/** How many names each index gives. Most searches end at their first page, which needs few. */
-const CANDIDATES = { firstPage: 30, allPages: 1000 };
+export interface Search {
+  q: string;
+  cursor?: string;
+}
+
+/** From each index. Most searches end at their first page, which needs far fewer. */
+export const MOST_RESULTS = 1000;
+const FIRST_PAGE_CANDIDATES = 30;
 /** A match with this score is unlikely to be beaten by one that needs correcting. */
 const CONVINCING_SCORE = 50;
 
@@ -53,15 +60,15 @@ export async function findIds(
 ): Promise<string[]> {
   const query = parseQuery(text);
   if (!query.key) return [];
-  const best = await rank(db, source, query, CANDIDATES.firstPage);
+  const best = await rank(db, source, query, FIRST_PAGE_CANDIDATES);
   if (best.complete || (offset === 0 && best.ids.length > PAGE_SIZE)) return best.ids;
-  const all = await rank(db, source, query, CANDIDATES.allPages);
+  const all = await rank(db, source, query, MOST_RESULTS);
   return [...new Set([...best.ids.slice(0, PAGE_SIZE), ...all.ids])];
 }
 
 export async function pageOfIds<Item>(
   db: Queries,
-  { card, offered }: Source,
+  source: Source,
   ids: string[],
   offset: number,
 ): Promise<Page<Item>> {
@@ -69,14 +76,14 @@ export async function pageOfIds<Item>(
   const { items } = await db.one<{ items: Item[] }>(sql`
     SELECT coalesce(json_agg(item ORDER BY place), '[]') AS items
     FROM unnest(${ids.slice(offset, end)}::uuid[]) WITH ORDINALITY n (id, place),
-      LATERAL (SELECT ${card} AS item FROM ${offered} OFFSET 0) thing`);
+      ${lookUp(source, sql`n.id`, sql`${source.card} AS item`)} thing`);
   return { items, nextCursor: ids.length > end ? encodeCursor(end) : null };
 }
 
 export async function find<Item>(
   db: Queries,
   source: Source,
-  { q, cursor }: { q: string; cursor?: string },
+  { q, cursor }: Search,
 ): Promise<Page<Item>> {
   const offset = offsetOf(cursor);
   return pageOfIds(db, source, await findIds(db, source, q, offset), offset);

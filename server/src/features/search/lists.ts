@@ -1,0 +1,71 @@
+import { GENRES, type List, type Page } from '@taste-archive/contract';
+import type { Queries } from '../../db/queries';
+import { sql, type Sql } from '../../db/sql';
+import { sameNameKey } from '../../text/normalise';
+import { findIds, MOST_RESULTS, offsetOf, pageOfIds, type Search } from './find';
+import { LISTS, lookUp } from './sources';
+import { oneSlipApart } from './spelling';
+import { wordsOf } from './words';
+
+const GENRES_BY_KEY = new Map(GENRES.map((genre) => [sameNameKey(genre), genre]));
+const MOST_GENRE_WORDS = 3;
+const SHORTEST_INEXACT_GENRE = 4;
+/** Enough to rank a genre's lists by, however many hold it. */
+const ITEMS_COUNTED = 20_000;
+
+/** The genres that a run of the words names: whole, or else half typed or with a slip. */
+function genresIn(words: string[]): { genres: string[]; otherWords: string[] } | undefined {
+  const runs = [];
+  for (let length = MOST_GENRE_WORDS; length > 0; length--) {
+    for (let at = 0; at + length <= words.length; at++) {
+      runs.push({
+        key: words.slice(at, at + length).join(''),
+        isLast: at + length === words.length,
+        otherWords: words.toSpliced(at, length),
+      });
+    }
+  }
+  for (const { key, otherWords } of runs) {
+    const genre = GENRES_BY_KEY.get(key);
+    if (genre) return { genres: [genre], otherWords };
+  }
+  for (const { key, isLast, otherWords } of runs) {
+    if (key.length < SHORTEST_INEXACT_GENRE) continue;
+    const genres = [...GENRES_BY_KEY]
+      .filter(([known]) => (isLast && known.startsWith(key)) || oneSlipApart(key, known))
+      .map(([, genre]) => genre);
+    if (genres.length) return { genres, otherWords };
+  }
+}
+
+// Read from the items as they are now, so no change to a list or a work can leave it stale.
+const itemsOf = (genres: string[]): Sql =>
+  sql`list_items JOIN search_genres USING (work_id) WHERE genre = ANY (${genres})`;
+
+/** A list leads when many of its works, and a large share of them, have the genre. */
+async function findByGenre(db: Queries, genres: string[]): Promise<string[]> {
+  const size = sql`(SELECT position + 1 FROM list_items WHERE list_id = l.id ORDER BY position DESC LIMIT 1)`;
+  const lists = await db.all<{ id: string }>(sql`
+    SELECT held.id FROM (
+      SELECT list_id AS id, count(*)
+      FROM (SELECT list_id FROM ${itemsOf(genres)} LIMIT ${ITEMS_COUNTED}) item GROUP BY list_id
+    ) held, ${lookUp(LISTS, sql`held.id`, sql`${size} AS size`)} list
+    ORDER BY count ^ 2 / size DESC, id LIMIT ${MOST_RESULTS}`);
+  return lists.map(({ id }) => id);
+}
+
+/** Lists by their title and criterion, and after those by their works' genres. */
+export async function findLists(db: Queries, { q, cursor }: Search): Promise<Page<List>> {
+  const offset = offsetOf(cursor);
+  const byName = await findIds(db, LISTS, q, offset);
+  // A catalog may bring genres from outside the vocabulary.
+  const { genres, otherWords } = genresIn(wordsOf(q)) ?? {
+    genres: [q.toLowerCase()],
+    otherWords: [],
+  };
+  const where = sql`${LISTS.where} AND (SELECT true FROM ${itemsOf(genres)} AND list_id = l.id LIMIT 1)`;
+  const byGenre = otherWords.length
+    ? await findIds(db, { ...LISTS, where }, otherWords.join(' '), offset)
+    : await findByGenre(db, genres);
+  return pageOfIds(db, LISTS, [...new Set([...byName, ...byGenre])], offset);
+}
