@@ -12,7 +12,8 @@ const [exact, longer, popular] = await world.worksFrom([
 ]);
 const add = (title) => member.call('POST /works', { body: { type: 'book', title, year: 2020 } });
 const added = await add('Harbour Diaries');
-const searchWorks = (query = {}) => member.call('GET /search/works', { query: { q: 'harbour', ...query } });
+const searchWorks = (query = {}) =>
+  member.call('GET /search/works', { query: { q: 'harbour', ...query } });
 
 async function removeTable(table) {
   await world.db.run(raw(`ALTER TABLE ${table} RENAME TO removed`));
@@ -66,23 +67,30 @@ test('artists, lists and users fall back to their names, and still hide what is 
   await member.list([], { title: 'Harbour secrets', visibility: 'private' });
   await removeTable('search_names');
   for (const [kind, { id }] of Object.entries({ artists: artist, lists: list, users: member }))
-    expect(ids(await member.readAll(`GET /search/${kind}`, { query: { q: 'harbour' } }))).toEqual([id]);
+    expect(ids(await member.readAll(`GET /search/${kind}`, { query: { q: 'harbour' } }))).toEqual([
+      id,
+    ]);
 });
 
 test('a later page fails rather than repeat the first', async () => {
   await world.works(21, { type: 'music', genres: ['soul'] });
   const { nextCursor: cursor } = await searchWorks({ q: '', genre: 'soul' });
   await removeTable('search_genres');
-  expect(await member.attempt('GET /search/works', { query: { genre: 'soul', cursor } })).toMatchObject(refusal(503, 'unavailable'));
+  expect(
+    await member.attempt('GET /search/works', { query: { genre: 'soul', cursor } }),
+  ).toMatchObject(refusal(503, 'unavailable'));
 });
 
 const MEMBER_WORKS_ALONE = { items: [added], nextCursor: null, note: 'Some sources unavailable' };
 
-test.each(['works', 'artists', 'credits'])('without the table of %s, member-added works are still found', async (table) => {
-  await removeTable(table);
-  expect(await searchWorks()).toEqual(MEMBER_WORKS_ALONE);
-  expect((await searchWorks({ type: 'film' })).items).toEqual([]);
-});
+test.each(['works', 'artists', 'credits'])(
+  'without the table of %s, member-added works are still found',
+  async (table) => {
+    await removeTable(table);
+    expect(await searchWorks()).toEqual(MEMBER_WORKS_ALONE);
+    expect((await searchWorks({ type: 'film' })).items).toEqual([]);
+  },
+);
 
 test('a catalog that never answers gives only the member-added works that may be offered', async () => {
   for (const change of [sql`hidden = true`, sql`imported = true`, sql`merged_into = ${added.id}`]) {

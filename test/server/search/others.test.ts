@@ -10,7 +10,12 @@ await world.load([
   ...['Björk', 'Sigur Rós', 'The Who', 'The The'].map((name) => ({ type: 'artist', name })),
   { type: 'artist', name: 'Bong Joon-ho', altNames: ['봉준호'] },
   ...Object.entries({ 'The Whole Band': 100, 'Gorō Miyazaki': 40, 'Hayao Miyazaki': 90 }).map(
-    ([artist, popularity]) => ({ type: 'film', title: `By ${artist}`, popularity, credits: [{ role: 'director', artist }] }),
+    ([artist, popularity]) => ({
+      type: 'film',
+      title: `By ${artist}`,
+      popularity,
+      credits: [{ role: 'director', artist }],
+    }),
   ),
 ]);
 
@@ -49,7 +54,8 @@ test('of two members with one name, the more followed comes first', async () => 
 
 test('a list is found by title or criterion, as soon as either is saved', async () => {
   const { id } = await owner.list([], { title: 'Rainy Matinées', criterion: 'For umbrellas' });
-  for (const q of ['rainy matinees', 'rai', 'matinnees', 'umbrellas']) expect(await found('lists', q)).toEqual([id]);
+  for (const q of ['rainy matinees', 'rai', 'matinnees', 'umbrellas'])
+    expect(await found('lists', q)).toEqual([id]);
 
   await owner.call('PATCH /lists/:id', { params: { id }, body: { title: 'Drizzle' } });
   expect(await found('lists', 'matinees')).toEqual([]);
@@ -63,19 +69,25 @@ test("lists are found by their works' genres, after those with it in their title
   const named = await owner.list([], { title: 'Horror' });
   const unrelated = await owner.list([await world.work()], { title: 'Korean days' });
 
-  for (const q of ['horror', 'horr', 'horrer']) expect(await found('lists', q)).toEqual(ids([named, pure, mixed]));
+  for (const q of ['horror', 'horr', 'horrer'])
+    expect(await found('lists', q)).toEqual(ids([named, pure, mixed]));
   expect(await found('lists', 'Found Footage')).toEqual(ids([pure, mixed]));
   expect(await found('lists', 'korean horror')).toEqual([mixed.id]);
   expect(await found('lists', 'korean')).toContain(unrelated.id);
 });
 
 test("a list's genres follow its items through a merge and a removal", async () => {
-  const [duplicate, kept] = await world.worksFrom([{ genres: ['reggae'] }, { genres: ['martial arts'] }]);
+  const [duplicate, kept] = await world.worksFrom([
+    { genres: ['reggae'] },
+    { genres: ['martial arts'] },
+  ]);
   const { id } = await owner.list([duplicate]);
   expect(await found('lists', 'reggae')).toEqual([id]);
 
   const moderator = await world.moderator();
-  await moderator.call('POST /moderation/merges', { body: { duplicateId: duplicate.id, keptId: kept.id } });
+  await moderator.call('POST /moderation/merges', {
+    body: { duplicateId: duplicate.id, keptId: kept.id },
+  });
   expect(await found('lists', 'reggae')).toEqual([]);
   expect(await found('lists', 'martial arts')).toEqual([id]);
 

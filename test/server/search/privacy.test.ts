@@ -12,7 +12,8 @@ test('a private list is found by nobody, until it is made public', async () => {
   const work = await world.work({ genres: ['afrobeat'] });
   const { id } = await owner.list([work], { title: 'Confidential', visibility: 'private' });
   for (const viewer of [owner, stranger]) {
-    for (const q of ['confidential', 'confidental', 'afrobeat']) expect(await found(viewer, 'lists', q)).toEqual([]);
+    for (const q of ['confidential', 'confidental', 'afrobeat'])
+      expect(await found(viewer, 'lists', q)).toEqual([]);
   }
   await owner.call('PATCH /lists/:id', { params: { id }, body: { visibility: 'public' } });
   expect(await found(stranger, 'lists', 'confidental')).toEqual([id]);
@@ -20,8 +21,10 @@ test('a private list is found by nobody, until it is made public', async () => {
 
 test('private lists neither change a correction nor crowd a public list out', async () => {
   const { id } = await owner.list([], { title: 'Lanterns' });
-  for (const title of ['Lantarns', ...Array(35).fill('Lanterns')]) await owner.list([], { title, visibility: 'private' });
-  for (const q of ['lanterns', 'lantarns', 'lanturns']) expect(await found(stranger, 'lists', q)).toEqual([id]);
+  for (const title of ['Lantarns', ...Array(35).fill('Lanterns')])
+    await owner.list([], { title, visibility: 'private' });
+  for (const q of ['lanterns', 'lantarns', 'lanturns'])
+    expect(await found(stranger, 'lists', q)).toEqual([id]);
 });
 
 test('an imported work and its creator stay out of sight until it has a public record', async () => {
@@ -33,7 +36,8 @@ test('an imported work and its creator stay out of sight until it has a public r
   await owner.post(imported, { visibility: 'private' });
 
   expect(await found(owner, 'works', 'quicksalver')).toEqual([imported.id]);
-  for (const q of ['quicksalver', 'quicksolver']) expect(await found(stranger, 'works', q)).toEqual([listed.id]);
+  for (const q of ['quicksalver', 'quicksolver'])
+    expect(await found(stranger, 'works', q)).toEqual([listed.id]);
   expect(await found(stranger, 'artists', 'unheard scribe')).toEqual([]);
 
   await owner.post(imported);

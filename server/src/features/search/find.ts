@@ -26,6 +26,7 @@ async function rank(
   source: Source,
   typed: Query,
   limit: number,
+  mayLoosen: boolean,
 ): Promise<{ ids: string[]; complete: boolean }> {
   const scores = new Map<string, number>();
   let complete = true;
@@ -43,7 +44,7 @@ async function rank(
   if (Math.max(...scores.values()) < CONVINCING_SCORE) {
     const corrected = { ...typed, corrections: await readCorrections(db, typed.words) };
     await attempt(corrected);
-    if (!scores.size) await attempt({ ...corrected, loose: true });
+    if (mayLoosen && !scores.size) await attempt({ ...corrected, loose: true });
   }
   return { ids: [...scores].sort(([, a], [, b]) => b - a).map(([id]) => id), complete };
 }
@@ -57,12 +58,13 @@ export async function findIds(
   source: Source,
   text: string,
   offset: number,
+  { mayLoosen = true } = {},
 ): Promise<string[]> {
   const query = parseQuery(text);
   if (!query.key) return [];
-  const best = await rank(db, source, query, FIRST_PAGE_CANDIDATES);
+  const best = await rank(db, source, query, FIRST_PAGE_CANDIDATES, mayLoosen);
   if (best.complete || (offset === 0 && best.ids.length > PAGE_SIZE)) return best.ids;
-  const all = await rank(db, source, query, MOST_RESULTS);
+  const all = await rank(db, source, query, MOST_RESULTS, mayLoosen);
   return [...new Set([...best.ids.slice(0, PAGE_SIZE), ...all.ids])];
 }
 

@@ -1,3 +1,4 @@
+import { chunk, uniq } from 'es-toolkit';
 import type { Queries } from '../../db/queries';
 import { sql, type Sql } from '../../db/sql';
 import { describe, type Entry } from './entries';
@@ -62,10 +63,7 @@ async function indexBatch(tx: Queries, kind: Kind, ids: readonly string[]): Prom
 const indexer =
   (kind: Kind) =>
   async (tx: Queries, ids: readonly string[]): Promise<void> => {
-    const distinct = [...new Set(ids)];
-    for (let start = 0; start < distinct.length; start += BATCH_SIZE) {
-      await indexBatch(tx, kind, distinct.slice(start, start + BATCH_SIZE));
-    }
+    for (const batch of chunk(uniq(ids), BATCH_SIZE)) await indexBatch(tx, kind, batch);
   };
 
 // Call these in the transaction that saved the rows. Deleting, hiding, merging and publishing need

@@ -57,7 +57,6 @@ async function findByGenre(db: Queries, genres: string[]): Promise<string[]> {
 /** Lists by their title and criterion, and after those by their works' genres. */
 export async function findLists(db: Queries, { q, cursor }: Search): Promise<Page<List>> {
   const offset = offsetOf(cursor);
-  const byName = await findIds(db, LISTS, q, offset);
   // A catalog may bring genres from outside the vocabulary.
   const { genres, otherWords } = genresIn(wordsOf(q)) ?? {
     genres: [q.toLowerCase()],
@@ -67,5 +66,6 @@ export async function findLists(db: Queries, { q, cursor }: Search): Promise<Pag
   const byGenre = otherWords.length
     ? await findIds(db, { ...LISTS, where }, otherWords.join(' '), offset)
     : await findByGenre(db, genres);
+  const byName = await findIds(db, LISTS, q, offset, { mayLoosen: !byGenre.length });
   return pageOfIds(db, LISTS, [...new Set([...byName, ...byGenre])], offset);
 }
