@@ -10,6 +10,7 @@ import { meEndpoints } from './endpoints/me';
 import { mergeEndpoints, moderationEndpoints, reportEndpoints } from './endpoints/moderation';
 import { blockEndpoints, peopleEndpoints } from './endpoints/people';
 import { postEndpoints } from './endpoints/posts';
+import { recommendationEndpoints } from './endpoints/recommendations';
 import { recordEndpoints } from './endpoints/records';
 import { searchEndpoints } from './endpoints/search';
 import { signInEndpoints } from './endpoints/sign-in';
@@ -37,6 +38,7 @@ export const endpoints = {
   ...memberWorkEndpoints,
   ...peopleEndpoints,
   ...postEndpoints,
+  ...recommendationEndpoints,
   ...recordEndpoints,
   ...reportEndpoints,
   ...searchEndpoints,

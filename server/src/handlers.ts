@@ -11,6 +11,7 @@ import { listItemHandlers } from './features/list-items';
 import { listHandlers } from './features/lists';
 import { peopleHandlers } from './features/people';
 import { postHandlers } from './features/posts';
+import { recommendationHandlers } from './features/recommendations/handlers';
 import { recordHandlers } from './features/records/handlers';
 import { reportHandlers } from './features/reports';
 import { tasteHandlers } from './features/taste/handlers';
@@ -45,6 +46,7 @@ export const createHandlers = (services: Services): Handlers<Endpoints> => ({
   ...memberWorkHandlers,
   ...peopleHandlers,
   ...postHandlers,
+  ...recommendationHandlers(services.log),
   ...recordHandlers,
   ...reportHandlers,
   ...searchHandlers(services),

@@ -59,6 +59,8 @@ const NARROWED_TABLES = `
 
   blocks AS NOT MATERIALIZED (SELECT * FROM blocks WHERE blocker_id = $1),
 
+  dismissals AS NOT MATERIALIZED (SELECT * FROM dismissals WHERE user_id = $1),
+
   lists AS NOT MATERIALIZED (
     SELECT * FROM lists WHERE (published OR owner_id = $1) AND owner_id NOT IN (TABLE unseen)),
 

@@ -20,6 +20,7 @@ export const ERASURE: Record<`${string}.${string}`, Step> = {
   'comments.author_id': remove,
   'lists.owner_id': remove,
   'archive_entries.user_id': remove,
+  'dismissals.user_id': remove,
   'posts.author_id': remove,
   'blocks.blocker_id': remove,
   'blocks.blocked_id': remove,

@@ -56,6 +56,11 @@ export const MOVES: Record<`${string}.${string}`, Move> = {
   'posts.work_id': ({ duplicateId, keptId }) => [
     sql`UPDATE posts SET work_id = ${keptId} WHERE work_id = ${duplicateId}`,
   ],
+  'dismissals.work_id': ({ duplicateId, keptId }) => [
+    sql`
+      WITH moved AS (DELETE FROM dismissals WHERE work_id = ${duplicateId} RETURNING user_id)
+      INSERT INTO dismissals SELECT user_id, ${keptId} FROM moved ON CONFLICT DO NOTHING`,
+  ],
   // The triggers on posts have moved the counts, and left zeros.
   'rating_tallies.work_id': ({ duplicateId }) => [
     sql`DELETE FROM rating_tallies WHERE work_id = ${duplicateId}`,

@@ -1,0 +1,63 @@
+import { WorkType, type recommendationEndpoints, type Reply } from '@taste-archive/contract';
+import type { Logger } from 'pino';
+import { keptWorkId } from '../../cards/work';
+import type { Queries } from '../../db/queries';
+import { sql } from '../../db/sql';
+import { tryInTime } from '../../db/time-limit';
+import { VIEWER } from '../../db/visibility';
+import type { Handlers } from '../../http/handler';
+import { readCandidates } from './candidates';
+import { readFittingLists } from './lists';
+import { readSuggestedPeople } from './people';
+import { readCatalogPopular, readPopular } from './popular';
+import { fillUp, readCards, ROW_LENGTH } from './row';
+import { scoreCandidates, trustOf } from './score';
+import { readSignals } from './signals';
+import { pickVaried } from './variety';
+
+const SIGNALS_FOR_TASTE = 5;
+
+type ForYou = Reply<'GET /recommendations'>;
+
+const typesOf = (type: WorkType | undefined): WorkType[] => (type ? [type] : WorkType.options);
+
+async function recommend(db: Queries, type: WorkType | undefined, now: Date): Promise<ForYou> {
+  const signals = await readSignals(db, type);
+  const candidates = await readCandidates(db, signals, typesOf(type));
+  const picks = pickVaried(scoreCandidates(signals, candidates), trustOf(signals));
+
+  const basis = signals.count < SIGNALS_FOR_TASTE ? 'popular' : 'taste';
+  let row = basis === 'taste' ? picks : [];
+  if (row.length < ROW_LENGTH) row = fillUp(row, await readPopular(db, typesOf(type), now));
+
+  // Until a member has liked enough works, those picked for them stand for their taste.
+  const typical = [...signals.works, ...picks].slice(0, ROW_LENGTH).map(({ id }) => id);
+  return {
+    basis,
+    works: await readCards(db, row),
+    lists: await readFittingLists(db, typical),
+    users: await readSuggestedPeople(db, typical, signals.genres),
+  };
+}
+
+export const recommendationHandlers = (log: Logger): Handlers<typeof recommendationEndpoints> => ({
+  'GET /recommendations': async ({ query: { type }, db, now }) =>
+    (await tryInTime(db, log, (limited) => recommend(limited, type, now))) ?? {
+      basis: 'popular',
+      works: await readCards(db, await readCatalogPopular(db, typesOf(type))),
+      lists: [],
+      users: [],
+    },
+
+  async 'PUT /dismissals/:workId'({ params, db }) {
+    await db.run(
+      sql`INSERT INTO dismissals VALUES (${VIEWER}, ${params.workId}) ON CONFLICT DO NOTHING`,
+    );
+  },
+
+  async 'DELETE /dismissals/:workId'({ params, db }) {
+    await db.run(
+      sql`DELETE FROM dismissals WHERE user_id = ${VIEWER} AND work_id = ${keptWorkId(params.workId)}`,
+    );
+  },
+});

@@ -1,0 +1,83 @@
+import type { WorkType } from '@taste-archive/contract';
+import type { Queries } from '../../db/queries';
+import { raw, sql } from '../../db/sql';
+import { VIEWER } from '../../db/visibility';
+import { traitColumns, type Traits } from './likeness';
+
+const LIKES_READ = raw('200');
+const LATEST_LIKES = raw('20');
+/** So that a month of films does not make the row forget a member's music. */
+const LATEST_OF_EACH_TYPE = raw('3');
+const LATEST_ARTISTS = raw('12');
+const LEADING_CREDITS = raw('4');
+const RECENCY_EXPONENT = -0.75;
+
+export interface Named {
+  id: string;
+  name: string;
+}
+
+export interface LikedWork extends Traits {
+  credits: (Named & { role: string })[];
+  /** How many members' records tell what goes with it. */
+  members: number;
+  /** Higher for a later like. Together they make 1. */
+  weight: number;
+}
+
+export interface Signals {
+  /** Exact for a member with few. */
+  count: number;
+  works: LikedWork[];
+  artists: Named[];
+  genres: string[];
+}
+
+const likes = sql`
+  (SELECT work_id, created_at FROM posts p
+   WHERE author_id = ${VIEWER} AND rating >= 4 AND id = (
+     SELECT id FROM posts WHERE author_id = ${VIEWER} AND work_id = p.work_id AND rating IS NOT NULL
+     ORDER BY created_at DESC, id DESC LIMIT 1)
+   ORDER BY created_at DESC LIMIT ${LIKES_READ})
+  UNION ALL
+  (SELECT target_id, created_at FROM archive_entries WHERE user_id = ${VIEWER} AND shelf = 'works'
+   ORDER BY created_at DESC LIMIT ${LIKES_READ})`;
+
+/** What the viewer likes now, private records included. Likes of `type` count as the latest. */
+export async function readSignals(db: Queries, type: WorkType | undefined): Promise<Signals> {
+  const signals = await db.one<Signals>(sql`
+    WITH liked AS MATERIALIZED (${likes}),
+    ranked AS (
+      SELECT work_id,
+        row_number() OVER (ORDER BY type = ${type} DESC, liked_at DESC, work_id) AS place,
+        row_number() OVER (PARTITION BY type ORDER BY liked_at DESC, work_id) AS place_in_type
+      FROM (
+        SELECT work_id, max(created_at) AS liked_at, (SELECT type FROM works WHERE id = work_id)
+        FROM liked GROUP BY work_id) once)
+    SELECT (SELECT count(*) FROM liked), favourite_genres AS genres,
+      to_json(ARRAY(
+        SELECT work FROM ranked, LATERAL (
+          SELECT ${traitColumns},
+            ARRAY(
+              SELECT (SELECT json_build_object('id', id, 'name', name, 'role', role) FROM artists WHERE id = artist_id)
+              FROM credits WHERE work_id = w.id AND position < ${LEADING_CREDITS} ORDER BY position
+            ) AS credits,
+            coalesce((SELECT members FROM work_neighbours WHERE work_id = w.id LIMIT 1), 0) AS members
+          FROM works w WHERE w.id = work_id OFFSET 0) work
+        WHERE place <= ${LATEST_LIKES} OR place_in_type <= ${LATEST_OF_EACH_TYPE} ORDER BY place
+      )) AS works,
+      to_json(ARRAY(
+        SELECT (SELECT json_build_object('id', id, 'name', name) FROM artists WHERE id = target_id)
+        FROM archive_entries WHERE user_id = ${VIEWER} AND shelf = 'artists'
+        ORDER BY created_at DESC LIMIT ${LATEST_ARTISTS}
+      )) AS artists
+    FROM users WHERE id = ${VIEWER}`);
+
+  const recency = (index: number): number => (index + 1) ** RECENCY_EXPONENT;
+  const total = signals.works.reduce((sum, _, index) => sum + recency(index), 0);
+  return {
+    ...signals,
+    count: signals.count + signals.artists.length + signals.genres.length,
+    works: signals.works.map((work, index) => ({ ...work, weight: recency(index) / total })),
+  };
+}
