@@ -46,7 +46,7 @@ export const createHandlers = (services: Services): Handlers<Endpoints> => ({
   ...memberWorkHandlers,
   ...peopleHandlers,
   ...postHandlers,
-  ...recommendationHandlers(services.log),
+  ...recommendationHandlers(services.clock, services.log),
   ...recordHandlers,
   ...reportHandlers,
   ...searchHandlers(services),

@@ -1,9 +1,11 @@
 import { WorkType, type recommendationEndpoints, type Reply } from '@taste-archive/contract';
 import type { Logger } from 'pino';
 import { keptWorkId } from '../../cards/work';
+import { SECOND, type Clock } from '../../clock';
+import { DatabaseFailure } from '../../db/failure';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
-import { tryInTime } from '../../db/time-limit';
+import { withTimeLimit } from '../../db/time-limit';
 import { VIEWER } from '../../db/visibility';
 import type { Handlers } from '../../http/handler';
 import { readCandidates } from './candidates';
@@ -16,6 +18,7 @@ import { readSignals } from './signals';
 import { pickVaried } from './variety';
 
 const SIGNALS_FOR_TASTE = 5;
+const TIME_LIMIT = 2 * SECOND;
 
 type ForYou = Reply<'GET /recommendations'>;
 
@@ -40,14 +43,20 @@ async function recommend(db: Queries, type: WorkType | undefined, now: Date): Pr
   };
 }
 
-export const recommendationHandlers = (log: Logger): Handlers<typeof recommendationEndpoints> => ({
-  'GET /recommendations': async ({ query: { type }, db, now }) =>
-    (await tryInTime(db, log, (limited) => recommend(limited, type, now))) ?? {
-      basis: 'popular',
-      works: await readCards(db, await readCatalogPopular(db, typesOf(type))),
-      lists: [],
-      users: [],
-    },
+export const recommendationHandlers = (
+  clock: Clock,
+  log: Logger,
+): Handlers<typeof recommendationEndpoints> => ({
+  async 'GET /recommendations'({ query: { type }, db, now }) {
+    try {
+      return await withTimeLimit(db, clock, TIME_LIMIT, (tx) => recommend(tx, type, now));
+    } catch (error) {
+      if (!(error instanceof DatabaseFailure)) throw error;
+      log.warn({ err: error }, 'Recommendations fell back to popular works');
+      const works = await readCards(db, await readCatalogPopular(db, typesOf(type)));
+      return { basis: 'popular', works, lists: [], users: [] };
+    }
+  },
 
   async 'PUT /dismissals/:workId'({ params, db }) {
     await db.run(
