@@ -21,8 +21,10 @@ export async function buildServer(): Promise<void> {
 /** Runs what `npm start` runs, on loopback as if behind a proxy, for drills and benchmarks. */
 export async function startProductionServer(
   settings: { DATABASE_URL: string; SMTP_URL: string } & Record<string, string>,
+  /** A command that ends in Node, such as one that sets a limit first. */
+  [program, ...args]: [string, ...string[]] = [process.execPath],
 ): Promise<ProductionServer> {
-  const child = spawn(process.execPath, [ENTRY], {
+  const child = spawn(program, [...args, ENTRY], {
     env: {
       MAIL_FROM: 'hello@example.test',
       PUBLIC_URL: 'https://example.test',
