@@ -11,7 +11,7 @@ import { blame, type StorageSettings } from './settings';
 
 const OLDEST_POSTGRES = 15;
 
-function openMedia(settings: StorageSettings): Promise<MediaStore> {
+export function openMedia(settings: StorageSettings): Promise<MediaStore> {
   const { S3_URL, S3_ACCESS_KEY_ID = '', S3_SECRET_ACCESS_KEY = '', S3_REGION } = settings;
   if (!S3_URL) return diskStore(settings.MEDIA_DIR).catch(blame('MEDIA_DIR'));
   return s3Store(S3_URL, {
