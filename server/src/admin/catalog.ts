@@ -3,6 +3,7 @@ import { SECOND } from '../clock';
 import { readCatalogFiles } from '../privileged/catalog/file';
 import { loadCatalog, type Progress } from '../privileged/catalog/load';
 import type { Tally } from '../privileged/catalog/write';
+import { buildCommand } from './wikidata/command';
 import { withStorage } from './with-storage';
 
 const count = (value: number): string => value.toLocaleString('en');
@@ -21,6 +22,7 @@ const describe = ({ added, updated, unchanged }: Tally): string =>
 
 export const catalogCommand = new Command('catalog').description('works and artists');
 
+catalogCommand.addCommand(buildCommand);
 catalogCommand
   .command('load <file>')
   .description('add or update the records of a catalog file, plain or .gz')
