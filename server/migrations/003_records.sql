@@ -15,6 +15,8 @@ CREATE TABLE posts (
   CONSTRAINT posts_have_verdict CHECK (rating IS NOT NULL OR body IS NOT NULL)
 );
 CREATE INDEX posts_by_work ON posts (work_id, created_at, id);
+CREATE INDEX posts_by_work_author ON posts (work_id, author_id)
+  INCLUDE (created_at, id, rating, published);
 -- A member's records are filtered, counted and compared from these two, however scattered they lie.
 CREATE INDEX posts_by_author ON posts (author_id, created_at, id)
   INCLUDE (work_id, rating, consumed_on, published);
@@ -72,9 +74,22 @@ CREATE TABLE list_items (
   -- Positions run from 0 without gaps, so this check also holds a list to 500 works.
   position smallint NOT NULL CONSTRAINT list_items_fit CHECK (position BETWEEN 0 AND 499),
   note text CHECK (char_length(note) BETWEEN 1 AND 100000),
+  -- Both come from the list, so that a work's page finds its lists without reading them all.
+  owner_id uuid NOT NULL,
+  added_at timestamptz(3) NOT NULL,
   PRIMARY KEY (work_id, list_id),
   UNIQUE (list_id, position) DEFERRABLE
 );
+CREATE INDEX list_items_by_work ON list_items (work_id, added_at, list_id);
+CREATE INDEX list_items_by_work_owner ON list_items (work_id, owner_id) INCLUDE (added_at, list_id);
+
+CREATE FUNCTION copy_from_list() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT owner_id, updated_at INTO NEW.owner_id, NEW.added_at FROM lists WHERE id = NEW.list_id;
+  RETURN NEW;
+END $$;
+CREATE TRIGGER copy_from_list BEFORE INSERT ON list_items FOR EACH ROW
+  EXECUTE FUNCTION copy_from_list();
 
 CREATE TABLE archive_entries (
   user_id uuid NOT NULL REFERENCES users,
@@ -96,6 +111,7 @@ CREATE TABLE archive_entries (
   CHECK (artist_id IS NULL OR kind = 'liked')
 );
 CREATE INDEX archive_by_shelf ON archive_entries (user_id, shelf, created_at, target_id);
+CREATE INDEX archive_by_target_user ON archive_entries (target_id, user_id);
 CREATE INDEX archive_by_work ON archive_entries (work_id, created_at, user_id)
   WHERE work_id IS NOT NULL;
 CREATE INDEX archive_by_artist ON archive_entries (artist_id, created_at, user_id)

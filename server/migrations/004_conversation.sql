@@ -14,7 +14,7 @@ CREATE TABLE comments (
   hidden boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL
 );
-CREATE INDEX comments_by_post ON comments (post_id, created_at, id);
+CREATE INDEX comments_by_post ON comments (post_id, created_at, id) INCLUDE (author_id, hidden);
 CREATE INDEX comments_by_author ON comments (author_id);
 
 -- A row outlives the follow or like behind it and shows only while that stands, so doing it again

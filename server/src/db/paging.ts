@@ -60,7 +60,7 @@ export interface PageSource {
   from: Sql;
   where?: Sql;
   order: Order;
-  cursor: string | undefined;
+  cursor?: string;
   size?: number;
 }
 

@@ -5,6 +5,22 @@ import { raw, sql, type Sql } from './sql';
 export const VIEWER = raw('$1');
 
 /**
+ * A binary search. NOT IN would build a hash table of its own for every table that a statement reads,
+ * which takes longer than the rest of most statements.
+ */
+const outside = (sortedIds: string, id: string): string =>
+  `(${sortedIds})[width_bucket(${id}, (${sortedIds}))] IS DISTINCT FROM ${id}`;
+
+const seen = (memberId: string): string => outside('TABLE unseen', memberId);
+
+/** Those whom a member has blocked, and those who have blocked the member. */
+const partedFrom = (memberId: string): string => `
+  SELECT blocked_id AS id FROM blocks WHERE blocker_id = ${memberId}
+  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${memberId}`;
+
+const COMMENT_IS_SHOWN = `(NOT c.hidden OR c.author_id = $1) AND ${seen('c.author_id')}`;
+
+/**
  * Who may see what. Each expression takes the name of its table, so a statement that reads `posts`
  * reads only the posts that its viewer may see, and a forgotten filter cannot leak. The target of
  * an INSERT, UPDATE or DELETE is still the table itself.
@@ -24,45 +40,45 @@ const NARROWED_TABLES = `
       AND published AND rating IS NOT NULL),
 
   unseen AS MATERIALIZED (
-    SELECT blocked_id AS id FROM blocks WHERE blocker_id = $1
-    UNION SELECT blocker_id FROM blocks WHERE blocked_id = $1
-    UNION SELECT id FROM users WHERE concealed AND id <> $1),
+    SELECT ARRAY(
+      ${partedFrom('$1')} UNION ALL SELECT id FROM users WHERE concealed AND id <> $1 ORDER BY id)),
 
   users AS NOT MATERIALIZED (
     SELECT id, handle, display_name, bio, avatar_url, hidden, created_at,
       CASE WHEN id = $1 THEN favourite_genres END AS favourite_genres,
       follower_count - (
         SELECT count(*) FROM follows
-        WHERE follower_id = ANY (ARRAY(TABLE unseen)) AND followee_id = users.id
+        WHERE follower_id = ANY ((TABLE unseen)::uuid[]) AND followee_id = users.id
       ) AS follower_count
-    FROM users WHERE handle IS NOT NULL AND id NOT IN (TABLE unseen)),
+    FROM users WHERE handle IS NOT NULL AND ${seen('id')}),
 
   follows AS NOT MATERIALIZED (
     SELECT * FROM follows
-    WHERE follower_id NOT IN (TABLE unseen) AND followee_id NOT IN (TABLE unseen)),
+    WHERE ${seen('follower_id')} AND ${seen('followee_id')}),
 
   posts AS NOT MATERIALIZED (
-    SELECT * FROM posts WHERE (published OR author_id = $1) AND author_id NOT IN (TABLE unseen)),
+    SELECT *, (
+      SELECT count(*) FROM comments c WHERE post_id = p.id AND ${COMMENT_IS_SHOWN}
+        AND ${outside(`ARRAY(${partedFrom('p.author_id')} ORDER BY id)`, 'c.author_id')}
+    ) AS comment_count
+    FROM posts p WHERE (published OR author_id = $1) AND ${seen('author_id')}),
 
-  likes AS NOT MATERIALIZED (SELECT * FROM likes WHERE user_id NOT IN (TABLE unseen)),
+  likes AS NOT MATERIALIZED (SELECT * FROM likes WHERE ${seen('user_id')}),
 
   comments AS NOT MATERIALIZED (
-    SELECT * FROM comments c
-    WHERE (NOT hidden OR author_id = $1) AND author_id NOT IN (TABLE unseen) AND (
-      SELECT NOT EXISTS (
-        SELECT FROM blocks
-        WHERE blocker_id IN (c.author_id, p.author_id) AND blocked_id IN (c.author_id, p.author_id))
+    SELECT * FROM comments c WHERE ${COMMENT_IS_SHOWN} AND (
+      SELECT NOT EXISTS (SELECT FROM (${partedFrom('p.author_id')}) parted WHERE id = c.author_id)
       FROM posts p WHERE p.id = c.post_id)),
 
   activity AS NOT MATERIALIZED (
-    SELECT * FROM activity WHERE recipient_id = $1 AND actor_id NOT IN (TABLE unseen)),
+    SELECT * FROM activity WHERE recipient_id = $1 AND ${seen('actor_id')}),
 
   blocks AS NOT MATERIALIZED (SELECT * FROM blocks WHERE blocker_id = $1),
 
   dismissals AS NOT MATERIALIZED (SELECT * FROM dismissals WHERE user_id = $1),
 
   lists AS NOT MATERIALIZED (
-    SELECT * FROM lists WHERE (published OR owner_id = $1) AND owner_id NOT IN (TABLE unseen)),
+    SELECT * FROM lists WHERE (published OR owner_id = $1) AND ${seen('owner_id')}),
 
   list_items AS NOT MATERIALIZED (
     SELECT * FROM list_items WHERE EXISTS (SELECT FROM lists WHERE id = list_id)),
@@ -71,7 +87,7 @@ const NARROWED_TABLES = `
     SELECT user_id, work_id, artist_id, target_id, kind, shelf, visibility, import_id, created_at,
       CASE WHEN user_id = $1 THEN seen_on ELSE '{}' END AS seen_on
     FROM archive_entries
-    WHERE (visibility = 'public' OR user_id = $1) AND user_id NOT IN (TABLE unseen)),
+    WHERE (visibility = 'public' OR user_id = $1) AND ${seen('user_id')}),
 
   -- Any work opens by its id. Only these may be offered: in search, recommendations and credits.
   listed_works AS NOT MATERIALIZED (

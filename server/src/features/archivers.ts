@@ -12,12 +12,7 @@ export const readArchivers = (
   cursor: string | undefined,
 ): Promise<Page<Archiver>> =>
   readFollowedFirst(db, {
-    item: sql`(
-      SELECT json_build_object(${personFields}, 'kind', e.kind) FROM users u WHERE u.id = e.user_id)`,
-    table: 'archive_entries',
-    alias: 'e',
-    where,
-    member: 'e.user_id',
-    order: newestFirst('e.created_at', 'e.user_id'),
+    select: sql`SELECT user_id AS member_id, created_at, user_id AS id, kind FROM archive_entries e WHERE ${where}`,
+    item: sql`(SELECT json_build_object(${personFields}, 'kind', r.kind) FROM users u WHERE u.id = r.id)`,
     cursor,
   });

@@ -1,9 +1,8 @@
 import { RATINGS_FOR_AVERAGE, type WorkDetail, type workEndpoints } from '@taste-archive/contract';
 import { listCard } from '../cards/list';
-import { postCard } from '../cards/post';
+import { postById } from '../cards/post';
 import { keptWorkId, workFields } from '../cards/work';
 import { readFollowedFirst } from '../db/followed-first';
-import { newestFirst } from '../db/paging';
 import { sql } from '../db/sql';
 import { VIEWER } from '../db/visibility';
 import type { Handlers } from '../http/handler';
@@ -47,12 +46,10 @@ export const workHandlers: Handlers<typeof workEndpoints> = {
 
   'GET /works/:id/posts': async ({ params, query, db }) =>
     readFollowedFirst(db, {
-      item: postCard,
-      table: 'posts',
-      alias: 'p',
-      where: sql`p.work_id = ${await findWorkId(db, params.id)}`,
-      member: 'p.author_id',
-      order: newestFirst('p.created_at', 'p.id'),
+      select: sql`
+        SELECT author_id AS member_id, created_at, id FROM posts
+        WHERE work_id = ${await findWorkId(db, params.id)}`,
+      item: postById(sql`r.id`),
       cursor: query.cursor,
     }),
 
@@ -63,13 +60,11 @@ export const workHandlers: Handlers<typeof workEndpoints> = {
 
   'GET /works/:id/lists': async ({ params, query, db }) =>
     readFollowedFirst(db, {
-      item: listCard,
-      table: 'lists',
-      alias: 'l',
-      where: sql`l.published AND l.id IN (
-        SELECT list_id FROM list_items WHERE work_id = ${await findWorkId(db, params.id)})`,
-      member: 'l.owner_id',
-      order: newestFirst('l.updated_at', 'l.id'),
+      select: sql`
+        SELECT owner_id AS member_id, added_at AS created_at, list_id AS id FROM list_items
+        WHERE work_id = ${await findWorkId(db, params.id)}
+          AND (SELECT published FROM lists WHERE id = list_id)`,
+      item: sql`(SELECT ${listCard} FROM lists l WHERE l.id = r.id)`,
       cursor: query.cursor,
     }),
 };

@@ -50,6 +50,5 @@ export function readRecords<Item>(
       ${orderBy(order)} OFFSET 0) r`,
     where: sql`${workMatches(workId, filter)} AND ${found}`,
     order,
-    cursor: undefined,
   });
 }

@@ -16,7 +16,7 @@ export const tasteHandlers: Handlers<typeof tasteEndpoints> = {
       db.one<{ match: TasteMatch }>(
         sql`SELECT match FROM ${tasteMatches(sql`ARRAY[${memberId}::uuid]`)} matches`,
       ),
-      readComparedWorks(db, memberId, 'both-love', { cursor: undefined, size: 3 }),
+      readComparedWorks(db, memberId, 'both-love', { size: 3 }),
     ]);
     return { ...match, bothLove: bothLove.items.map(({ work }) => work) };
   },
