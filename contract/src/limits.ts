@@ -21,6 +21,11 @@ export const LIMITS = {
   avatarBytes: 10 * 2 ** 20,
   avatarPixels: 50_000_000,
   importBytes: 50 * 2 ** 20,
+  importUnpackedBytes: 100 * 2 ** 20,
+  importRows: 250_000,
+  importLists: 10_000,
+  /** A title or a creator's name in an imported file. */
+  importedName: 1000,
 } as const;
 
 export const PAGE_SIZE = 20;

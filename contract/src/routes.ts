@@ -5,6 +5,7 @@ import { avatarEndpoints, deletionEndpoints, emailChangeEndpoints } from './endp
 import { archiveEndpoints } from './endpoints/archive';
 import { activityEndpoints, conversationEndpoints } from './endpoints/conversation';
 import { feedEndpoints } from './endpoints/feed';
+import { exportEndpoints, importEndpoints, undoImportEndpoints } from './endpoints/imports';
 import { listEndpoints, listItemEndpoints } from './endpoints/lists';
 import { meEndpoints } from './endpoints/me';
 import { mergeEndpoints, moderationEndpoints, reportEndpoints } from './endpoints/moderation';
@@ -29,7 +30,9 @@ export const endpoints = {
   ...conversationEndpoints,
   ...deletionEndpoints,
   ...emailChangeEndpoints,
+  ...exportEndpoints,
   ...feedEndpoints,
+  ...importEndpoints,
   ...listEndpoints,
   ...listItemEndpoints,
   ...meEndpoints,
@@ -44,6 +47,7 @@ export const endpoints = {
   ...searchEndpoints,
   ...signInEndpoints,
   ...tasteEndpoints,
+  ...undoImportEndpoints,
   ...workEndpoints,
 };
 

@@ -7,6 +7,7 @@ import { blockHandlers } from './features/blocks';
 import { memberWorkHandlers } from './features/catalog/member-works';
 import { conversationHandlers } from './features/conversation';
 import { feedHandlers } from './features/feed';
+import { importHandlers } from './features/imports/handlers';
 import { listItemHandlers } from './features/list-items';
 import { listHandlers } from './features/lists';
 import { peopleHandlers } from './features/people';
@@ -20,11 +21,13 @@ import type { Handlers } from './http/handler';
 import { avatarHandlers } from './privileged/avatars/handlers';
 import { deletionHandlers } from './privileged/deletion/handlers';
 import { emailChangeHandlers } from './privileged/email-change';
+import { exportHandlers } from './privileged/export';
 import { meHandlers } from './privileged/me';
 import { moderationHandlers } from './privileged/moderation/handlers';
 import { mergeHandlers } from './privileged/moderation/merge';
 import { searchHandlers } from './privileged/search';
 import { signInHandlers } from './privileged/sign-in/handlers';
+import { undoImportHandlers } from './privileged/undo-import/handlers';
 import type { Services } from './services';
 
 export const createHandlers = (services: Services): Handlers<Endpoints> => ({
@@ -37,7 +40,9 @@ export const createHandlers = (services: Services): Handlers<Endpoints> => ({
   ...conversationHandlers,
   ...deletionHandlers(services),
   ...emailChangeHandlers(services),
+  ...exportHandlers(services),
   ...feedHandlers,
+  ...importHandlers(services.bulkDb),
   ...listHandlers,
   ...listItemHandlers,
   ...meHandlers(services),
@@ -52,5 +57,6 @@ export const createHandlers = (services: Services): Handlers<Endpoints> => ({
   ...searchHandlers(services),
   ...signInHandlers(services),
   ...tasteHandlers,
+  ...undoImportHandlers(services),
   ...workHandlers,
 });

@@ -100,9 +100,13 @@ export const importEndpoints = {
     reply: Import,
   },
   'POST /imports/:id/publish': {
-    summary: 'Make its records public, except those that were private at their source.',
+    summary:
+      'Make its records public, except what was private at its source, and posts and lists that you have edited.',
     reply: Import,
   },
+} as const satisfies EndpointTable;
+
+export const undoImportEndpoints = {
   'POST /imports/:id/undo': {
     summary: 'Remove what it made, except what you have since edited.',
     reply: Import,

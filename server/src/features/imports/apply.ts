@@ -1,0 +1,54 @@
+import { sql } from '../../db/sql';
+import { VIEWER } from '../../db/visibility';
+import { readWaitingLists } from './records/list-parts';
+import { placeLists } from './records/lists';
+import {
+  addTally,
+  makePlan,
+  readWaitingTitles,
+  savePlan,
+  subjectsOf,
+  tallyOf,
+  type Tally,
+} from './records/plan';
+import type { Subject } from './records/subjects';
+import { findArtists, settleWorks } from './records/targets';
+import type { Run } from './run';
+
+const LISTS_PER_STEP = 50;
+
+async function addRecords(run: Run, subjects: Subject[]): Promise<Partial<Tally>> {
+  const plan = await makePlan(run, subjects, await readWaitingLists(run));
+  await savePlan(run, plan);
+  return tallyOf(plan);
+}
+
+async function applyNext(run: Run): Promise<Partial<Tally>> {
+  const { db, id } = run;
+  const titles = await readWaitingTitles(run);
+  if (titles.length) {
+    await db.run(
+      sql`UPDATE imports SET titles_done = titles_done + ${titles.length} WHERE id = ${id}`,
+    );
+    return addRecords(run, subjectsOf(await settleWorks(run, titles)));
+  }
+
+  // Locks them, so that none changes its size or visibility before items are added to it.
+  await db.run(sql`UPDATE lists SET updated_at = updated_at WHERE owner_id = ${VIEWER}`);
+  const lists = [...(await readWaitingLists(run)).values()].slice(0, LISTS_PER_STEP);
+  if (lists.length) return { lists: await placeLists(run, lists) };
+
+  const artists = await findArtists(run);
+  await artists.addMissing();
+  await db.run(sql`UPDATE imports SET state = 'done', artists = NULL WHERE id = ${id}`);
+  return addRecords(run, artists.subjects);
+}
+
+/**
+ * Applies the next batch of whatever still waits, in the caller's transaction. A batch stops
+ * waiting in the transaction that adds its records, so after a crash nothing is lost or doubled.
+ */
+export async function applyStep(run: Run, added: Tally): Promise<void> {
+  const tally = addTally(added, await applyNext(run));
+  await run.db.run(sql`UPDATE imports SET added = ${tally}, failures = 0 WHERE id = ${run.id}`);
+}

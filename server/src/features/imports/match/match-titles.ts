@@ -1,0 +1,101 @@
+import { createHash } from 'node:crypto';
+import type { MatchOutcome } from '@taste-archive/contract';
+import { chunk, compact } from 'es-toolkit';
+import type { Queries } from '../../../db/queries';
+import { sql } from '../../../db/sql';
+import { sameNameKey } from '../../../text/normalise';
+import type { Title } from '../history';
+import { BATCH_SIZE, type Run } from '../run';
+import * as find from './candidates';
+import { chooseCandidates, chooseWork, type Wanted } from './choose';
+import { recall } from './recall';
+
+type Numbered = Wanted & { number: number };
+
+interface Match {
+  outcome: MatchOutcome;
+  workId?: string;
+  candidates: string[];
+}
+
+async function readTitles({ db, id, service }: Run): Promise<Numbered[]> {
+  const titles: Numbered[] = [];
+  const yearsByName = new Map<string, Set<number | null>>();
+  for (;;) {
+    const rows = await db.all<{ number: number; title: Title }>(sql`
+      SELECT number, title FROM import_titles
+      WHERE import_id = ${id} AND number >= ${titles.length} AND number < ${titles.length + BATCH_SIZE}`);
+    if (!rows.length) return titles;
+    for (const { number, title } of rows) {
+      const name = `${title.type} ${sameNameKey(title.title)}`;
+      const yearsInFile = (yearsByName.get(name) ?? new Set()).add(title.year);
+      yearsByName.set(name, yearsInFile);
+      titles.push({ ...title, number, yearsInFile, mayBeSeries: service === 'letterboxd' });
+    }
+  }
+}
+
+async function matchBatch(
+  db: Queries,
+  titles: Wanted[],
+  recalled: Map<Title, string>,
+): Promise<(title: Wanted) => Match> {
+  const knownIds = (title: Title): string[] => compact([recalled.get(title), title.workId]);
+  const kept = await find.keptIds(db, titles.flatMap(knownIds));
+  const matched = new Map(
+    titles.map((title) => [title, kept.get(knownIds(title).find((id) => kept.has(id)))]),
+  );
+
+  const unknown = titles.filter((title) => !matched.get(title));
+  const byExternalId = await find.lookUp(db, find.BY_EXTERNAL_ID, unknown);
+  const byTitle = await find.lookUp(db, find.BY_TITLE, unknown);
+  for (const title of unknown)
+    matched.set(title, chooseWork(title, byExternalId(title), byTitle(title)));
+
+  const unmatched = unknown.filter((title) => !matched.get(title));
+  const byNearTitle = await find.lookUp(db, find.BY_NEAR_TITLE, unmatched);
+  const byStart = await find.lookUp(db, find.BY_START_OF_TITLE, unmatched);
+  const byCreator = await find.lookUp(db, find.BY_CREATOR, unmatched);
+
+  return (title) => {
+    const workId = matched.get(title);
+    if (workId) return { outcome: 'matched', workId, candidates: [] };
+    const candidates = chooseCandidates(title, {
+      byExternalId: byExternalId(title),
+      byTitle: byTitle(title),
+      byNearTitle: byNearTitle(title),
+      byStart: byStart(title),
+      byCreator: byCreator(title),
+    });
+    return { outcome: candidates.length ? 'unsure' : 'added', candidates };
+  };
+}
+
+/** Equal for the titles that would be added as one work, such as two editions of a book. */
+const standIn = ({ type, title, year, creators: [creator = ''] }: Title): string =>
+  createHash('sha256')
+    .update([type, sameNameKey(title), year, sameNameKey(creator)].join())
+    .digest('hex')
+    .slice(0, 32);
+
+export async function matchTitles(run: Run): Promise<void> {
+  const { db, id } = run;
+  const titles = await readTitles(run);
+  const recalled = await recall(run, titles);
+  for (const batch of chunk(titles, BATCH_SIZE)) {
+    const matchOf = await matchBatch(db, batch, recalled);
+    const matches = batch.map((title) => [
+      title.number,
+      { ...matchOf(title), standIn: standIn(title) },
+    ]);
+    await db.run(sql`
+      WITH matched AS (
+        UPDATE import_titles SET (outcome, work_id, candidates, stand_in) = (
+          SELECT * FROM jsonb_to_record(${Object.fromEntries(matches)}::jsonb -> number::text)
+            AS (outcome text, "workId" uuid, candidates uuid[], "standIn" uuid))
+        WHERE import_id = ${id} AND number = ANY (${batch.map(({ number }) => number)})
+          AND outcome IS NULL
+        RETURNING number)
+      UPDATE imports SET titles_done = titles_done + (SELECT count(*) FROM matched) WHERE id = ${id}`);
+  }
+}

@@ -1,0 +1,114 @@
+import {
+  ApiError,
+  isBlank,
+  LIMITS,
+  textLength,
+  type ImportService,
+  type SkippedRow,
+} from '@taste-archive/contract';
+import { union } from 'es-toolkit';
+import { refuseFutureDate } from '../../input-rules';
+import type { History, LikedArtist, Row, SourceList } from '../history';
+import { excerpt } from './cells';
+import { Skip, tooLarge, unreadable } from './refusals';
+
+/** More than anyone records of one work. Past it, comparing the records would hold up the server. */
+const FACTS_PER_TITLE = 2000;
+const NAMES_PER_TITLE = 20;
+
+function limitLength(texts: (string | null | undefined)[], limit: number, what: string): void {
+  if (texts.some((text) => text && text.length > limit && textLength(text) > limit))
+    throw new Skip(`Its ${what} is longer than ${limit.toLocaleString('en')} characters`);
+}
+
+/** Gathers the rows of every file by title, and holds them to the limits. */
+export class Collector {
+  service: ImportService | undefined;
+  rowCount = 0;
+  readonly titles = new Map<string, History['titles'][number]>();
+  readonly lists = new Map<string, SourceList & { number: number }>();
+  readonly artists: History['artists'] = [];
+  readonly skipped: SkippedRow[] = [];
+  private lineCount = 0;
+
+  constructor(private readonly now: Date) {}
+
+  setService(service: ImportService): void {
+    if ((this.service ??= service) !== service)
+      throw unreadable('This holds files from several services. Import them one at a time');
+  }
+
+  countLine(): void {
+    if (++this.lineCount > LIMITS.importRows) throw tooLarge(LIMITS.importRows, 'rows');
+  }
+
+  /** Runs `read`, and notes the row as skipped if it says so. */
+  attempt(place: { file: string; line: number }, title: () => string, read: () => void): void {
+    try {
+      read();
+    } catch (error) {
+      if (!(error instanceof Skip)) throw error;
+      this.skip({ ...place, title: title(), reason: error.message });
+    }
+  }
+
+  skip({ file, line, title, reason }: SkippedRow): void {
+    this.rowCount++;
+    this.skipped.push({ file: excerpt(file), line, title: excerpt(title), reason });
+  }
+
+  /** A list's own record, which is not counted as a row. */
+  addHeading(list: SourceList): SourceList & { number: number } {
+    let known = this.lists.get(list.keys[0]);
+    if (known) return known;
+    limitLength([list.title, list.criterion], LIMITS.storedText, 'text');
+    if (this.lists.size === LIMITS.importLists) throw tooLarge(LIMITS.importLists, 'lists');
+    const title = isBlank(list.title) ? 'Untitled' : list.title;
+    this.lists.set(list.keys[0], (known = { ...list, title, number: this.lists.size }));
+    return known;
+  }
+
+  addArtist(artist: LikedArtist): void {
+    this.artists.push({ ...artist, rows: [++this.rowCount] });
+  }
+
+  addRow({ title, verdicts = [], marks = [], items = [] }: Row): void {
+    this.check({ title, verdicts, marks, items });
+    const numbered = items.map(({ list, note }) => ({ list: this.addHeading(list).number, note }));
+    // A row on several shelves weighs as much as several rows.
+    items.slice(1).forEach(() => this.countLine());
+
+    const known = this.titles.get(title.keys[0]) ?? {
+      title: { ...title, creators: title.creators.slice(0, NAMES_PER_TITLE) },
+      facts: { verdicts: [], marks: [], items: [] },
+    };
+    const { facts } = known;
+    if (facts.verdicts.length + facts.marks.length + facts.items.length >= FACTS_PER_TITLE)
+      throw new Skip(`One work has more than ${FACTS_PER_TITLE.toLocaleString('en')} rows`);
+    this.titles.set(title.keys[0], known);
+    known.title.keys.push(...title.keys.filter((key) => !known.title.keys.includes(key)));
+    known.title.traces &&= union(known.title.traces, title.traces ?? []);
+
+    const row = ++this.rowCount;
+    facts.verdicts.push(...verdicts.map((verdict) => ({ ...verdict, rows: [row] })));
+    facts.marks.push(...marks.map((mark) => ({ ...mark, rows: [row] })));
+    facts.items.push(...numbered.map((item) => ({ ...item, row })));
+  }
+
+  private check({ title, verdicts, marks, items }: Required<Row>): void {
+    if (isBlank(title.title)) throw new Skip('It has no title');
+    if (!verdicts.length && !marks.length && !items.length)
+      throw new Skip('It is not rated, reviewed, finished, wished for or on a shelf');
+    limitLength([title.title, ...title.creators], LIMITS.importedName, 'title or creator');
+    const texts = [...verdicts.map(({ body }) => body), ...items.map(({ note }) => note)];
+    limitLength(texts, LIMITS.storedText, 'text');
+    const days = [...verdicts.map((v) => v.consumedOn), ...marks.flatMap((mark) => mark.seenOn)];
+    for (const day of days) {
+      try {
+        if (day) refuseFutureDate('day', day, this.now);
+      } catch (error) {
+        throw error instanceof ApiError ? new Skip(`${day} is in the future`) : error;
+      }
+    }
+  }
+}

@@ -1,0 +1,86 @@
+import type { Import } from '@taste-archive/contract';
+import { groupBy, mapValues } from 'es-toolkit';
+import { sql } from '../../../db/sql';
+import type { Facts, Title } from '../history';
+import { BATCH_SIZE, type Run } from '../run';
+import { planEntries, saveEntries, type PlannedEntry } from './entries';
+import { planItems, saveItems, type PlannedItem } from './items';
+import type { WaitingList } from './list-parts';
+import { planPosts, savePosts, type PlannedPost } from './posts';
+import type { Subject } from './subjects';
+
+// The preview and the import itself make the same plans. Only the import saves them.
+
+export interface Plan {
+  posts: PlannedPost[];
+  entries: PlannedEntry[];
+  items: PlannedItem[];
+}
+
+export type Tally = NonNullable<Import['summary']>['records'] & { usedRows: number };
+
+export const NOTHING: Tally = { posts: 0, archiveEntries: 0, lists: 0, usedRows: 0 };
+
+export const addTally = (tally: Tally, other: Partial<Tally>, times = 1): Tally =>
+  mapValues(tally, (count, key) => count + times * (other[key] ?? 0));
+
+export const tallyOf = ({ posts, entries, items }: Plan): Partial<Tally> => ({
+  posts: posts.filter(({ filled }) => !filled.length).length,
+  archiveEntries: entries.filter(({ isNew }) => isNew).length,
+  usedRows: new Set([
+    ...[...posts, ...entries].flatMap(({ rows }) => rows),
+    ...items.map(({ row }) => row),
+  ]).size,
+});
+
+export interface WaitingTitle {
+  number: number;
+  title: Title;
+  facts: Facts;
+  candidates: string[];
+  /** Its work, or the stand-in for one that is yet to be added. */
+  subject: string;
+}
+
+const BEFORE_ALL = '00000000-0000-0000-0000-000000000000';
+
+export const readTitlesOf = ({ db, id }: Run, subjects: string[]): Promise<WaitingTitle[]> =>
+  db.all(sql`
+    SELECT number, title, facts, candidates, subject FROM import_titles
+    WHERE import_id = ${id} AND facts IS NOT NULL AND subject = ANY (${subjects})
+    ORDER BY subject, number`);
+
+/** The next batch. It never parts two titles of one subject. */
+export async function readWaitingTitles(run: Run, after = BEFORE_ALL): Promise<WaitingTitle[]> {
+  const { subjects } = await run.db.one<{ subjects: string[] }>(sql`
+    SELECT ARRAY(
+      SELECT subject FROM import_titles
+      WHERE import_id = ${run.id} AND facts IS NOT NULL AND subject > ${after}
+      ORDER BY subject LIMIT ${BATCH_SIZE}) AS subjects`);
+  return readTitlesOf(run, subjects);
+}
+
+export const subjectsOf = (titles: WaitingTitle[]): Subject[] =>
+  Object.entries(groupBy(titles, ({ subject }) => subject)).map(([id, same]) => ({
+    id,
+    verdicts: same.flatMap(({ facts }) => facts.verdicts),
+    marks: same.flatMap(({ facts }) => facts.marks),
+    items: same.flatMap(({ facts }) => facts.items),
+  }));
+
+export const makePlan = async (
+  run: Run,
+  subjects: Subject[],
+  lists: Map<number, WaitingList>,
+): Promise<Plan> => ({
+  posts: await planPosts(run, subjects),
+  entries: await planEntries(run, subjects),
+  items: await planItems(run, subjects, lists),
+});
+
+export async function savePlan(run: Run, { posts, entries, items }: Plan): Promise<void> {
+  await saveItems(run, items);
+  await saveEntries(run, entries);
+  // Last, since public ratings lock their tallies until the transaction ends.
+  await savePosts(run, posts);
+}
