@@ -8,7 +8,12 @@ import { feedEndpoints } from './endpoints/feed';
 import { exportEndpoints, importEndpoints, undoImportEndpoints } from './endpoints/imports';
 import { listEndpoints, listItemEndpoints } from './endpoints/lists';
 import { meEndpoints } from './endpoints/me';
-import { mergeEndpoints, moderationEndpoints, reportEndpoints } from './endpoints/moderation';
+import {
+  correctionEndpoints,
+  mergeEndpoints,
+  moderationEndpoints,
+  reportEndpoints,
+} from './endpoints/moderation';
 import { blockEndpoints, peopleEndpoints } from './endpoints/people';
 import { postEndpoints } from './endpoints/posts';
 import { recommendationEndpoints } from './endpoints/recommendations';
@@ -28,6 +33,7 @@ export const endpoints = {
   ...avatarEndpoints,
   ...blockEndpoints,
   ...conversationEndpoints,
+  ...correctionEndpoints,
   ...deletionEndpoints,
   ...emailChangeEndpoints,
   ...exportEndpoints,

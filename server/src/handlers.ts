@@ -23,6 +23,7 @@ import { deletionHandlers } from './privileged/deletion/handlers';
 import { emailChangeHandlers } from './privileged/email-change';
 import { exportHandlers } from './privileged/export';
 import { meHandlers } from './privileged/me';
+import { correctionHandlers } from './privileged/moderation/correction';
 import { moderationHandlers } from './privileged/moderation/handlers';
 import { mergeHandlers } from './privileged/moderation/merge';
 import { searchHandlers } from './privileged/search';
@@ -38,6 +39,7 @@ export const createHandlers = (services: Services): Handlers<Endpoints> => ({
   ...avatarHandlers(services),
   ...blockHandlers,
   ...conversationHandlers,
+  ...correctionHandlers,
   ...deletionHandlers(services),
   ...emailChangeHandlers(services),
   ...exportHandlers(services),

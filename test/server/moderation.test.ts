@@ -73,6 +73,41 @@ test.each(Object.keys(TARGETS))(
   },
 );
 
+const addWork = (title) =>
+  author.call('POST /works', { body: { type: 'book', title, year: 1990 } });
+const found = async (q) => ids(await bystander.readAll('GET /search/works', { query: { q } }));
+
+test('a hidden work leaves search, and keeps its page and its records', async () => {
+  const added = await addWork('Vulgarities');
+  const post = await reporter.post(added);
+  const report = await moderator.hide('work', added, reporter);
+  expect(report.content).toMatchObject({ maker: { id: author.id }, work: added });
+  expect(await found('vulgarities')).toEqual([]);
+  expect(ids(await bystander.readAll('GET /works/:id/posts', { params: added }))).toEqual([
+    post.id,
+  ]);
+
+  await moderator.decide(report, 'undo');
+  expect(await found('vulgarities')).toEqual([added.id]);
+});
+
+test("a member-added work can be corrected, and the catalog's own cannot", async () => {
+  const added = await addWork('Qqq');
+  const body = { type: 'film', title: 'Marigolds', year: 1991, creator: 'Ana Reis' };
+  const correct = (params) => moderator.attempt('PUT /moderation/works/:id', { params, body });
+
+  expect((await correct(added)).body).toMatchObject({
+    id: added.id,
+    releaseYear: 1991,
+    creator: 'Ana Reis',
+  });
+  expect(await found('marigolds')).toEqual([added.id]);
+  expect(await moderator.logOf(added)).toMatchObject([
+    { action: 'correct', change: 'Qqq (book, 1990) → Marigolds (film, 1991, Ana Reis)' },
+  ]);
+  expect(await correct(work)).toMatchObject(refusal(403, 'forbidden'));
+});
+
 test('the queue shows nothing that has since been made private or deleted', async () => {
   const [post, list, deleted] = [
     await author.post(work),

@@ -65,8 +65,17 @@ export const MOVES: Record<`${string}.${string}`, Move> = {
   'rating_tallies.work_id': ({ duplicateId }) => [
     sql`DELETE FROM rating_tallies WHERE work_id = ${duplicateId}`,
   ],
-  // The kept work has its own, and these let a catalog line still find the duplicate.
+  'work_external_ids.work_id': ({ duplicateId, keptId }) => [
+    sql`
+      WITH moved AS (DELETE FROM work_external_ids WHERE work_id = ${duplicateId} RETURNING *)
+      INSERT INTO work_external_ids (scheme, value, work_id)
+      SELECT scheme, value, ${keptId} FROM moved ON CONFLICT DO NOTHING`,
+  ],
+  // Through these a catalog line or a member still finds the duplicate, and so is led to the kept
+  // work without overwriting it.
   'credits.work_id': stay,
+  'work_keys.work_id': stay,
+  'work_line_ids.work_id': stay,
   'works.merged_into': ({ duplicateId, keptId }) => [
     sql`UPDATE works SET merged_into = ${keptId} WHERE ${duplicateId} IN (id, merged_into)`,
   ],
