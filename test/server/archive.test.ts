@@ -65,3 +65,12 @@ test('an artist can only be liked', async () => {
   await member.call('DELETE /archive/artists/:id', { params });
   expect(await shelf(member, member, 'artists')).toEqual([]);
 });
+
+test("an archived artist's id is no work, and an archived work's is no artist", async () => {
+  const [member, work, artist] = await Promise.all([world.member(), world.work(), world.artist()]);
+  const put = (shelf, params, kind) =>
+    member.attempt(`PUT /archive/${shelf}/:id`, { params, body: { kind } });
+  await Promise.all([put('works', work, 'seen'), put('artists', artist, 'liked')]);
+  expect((await put('works', artist, 'seen')).status).toBe(404);
+  expect((await put('artists', work, 'liked')).status).toBe(404);
+});

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { sql } from '../../server/src/db/sql';
+import { stageRace } from '../support/races';
 import { ids, openWorld } from './world';
 
 const world = await openWorld();
@@ -58,6 +59,20 @@ test('the average follows an edit, and ignores blocks', async () => {
   await rater.call('PATCH /posts/:id', { params, body: { rating: 4.5 } });
   await viewer.block(rater);
   expect((await page(work)).averageRating).toBe(4.5);
+});
+
+test('two members can trade ratings at the same moment', async () => {
+  const [work, raters] = await Promise.all([world.work(), world.members(2)]);
+  const posts = await Promise.all(raters.map((rater, n) => rater.post(work, { rating: 4 - n })));
+  await stageRace(
+    world.db,
+    sql`SELECT FROM rating_tallies WHERE work_id = ${work.id} AND rating = 3 FOR UPDATE`,
+    raters.map(
+      (rater, n) => () =>
+        rater.call('PATCH /posts/:id', { params: posts[n], body: { rating: 3 + n } }),
+    ),
+  );
+  expect((await page(work)).ratingCount).toBe(2);
 });
 
 test("a work's posts are yours, then those of people you follow, then the rest, across pages", async () => {

@@ -1,5 +1,6 @@
 import { LIMITS, type Post, type postEndpoints } from '@taste-archive/contract';
 import { postCard } from '../cards/post';
+import { takeTurn } from '../db/locks';
 import type { Queries } from '../db/queries';
 import { assign, sql } from '../db/sql';
 import { VIEWER } from '../db/visibility';
@@ -28,18 +29,23 @@ export const postHandlers: Handlers<typeof postEndpoints> = {
 
   'GET /posts/:id': ({ params, db }) => readPost(db, params.id),
 
-  async 'PATCH /posts/:id'({ params, body: edit, db, now }) {
-    const own = sql`id = ${params.id} AND author_id = ${VIEWER}`;
-    const stored = await db.one<Pick<Post, 'body'>>(sql`SELECT body FROM posts WHERE ${own}`);
-    refuseLongEdit('body', LIMITS.postBody, edit, stored);
-    refuseFutureDate('consumedOn', edit.consumedOn, now);
-    await db.run(sql`
-      UPDATE posts SET ${assign('rating', edit.rating)}, ${assign('body', edit.body)},
-        ${assign('consumed_on', edit.consumedOn)}, ${assign('spoiler', edit.spoiler)},
-        ${assign('visibility', edit.visibility)}, edited_at = ${now}
-      WHERE ${own}`);
-    return readPost(db, params.id);
-  },
+  'PATCH /posts/:id': ({ params, body: edit, db, now }) =>
+    db.transaction(async (tx) => {
+      const own = sql`id = ${params.id} AND author_id = ${VIEWER}`;
+      const stored = await tx.one<{ body: Post['body']; workId: string }>(
+        sql`SELECT body, work_id AS "workId" FROM posts WHERE ${own}`,
+      );
+      refuseLongEdit('body', LIMITS.postBody, edit, stored);
+      refuseFutureDate('consumedOn', edit.consumedOn, now);
+      // An edit locks the tally of its new rating and then of its old one, so two could deadlock.
+      await takeTurn(tx, `ratings of ${stored.workId}`);
+      await tx.run(sql`
+        UPDATE posts SET ${assign('rating', edit.rating)}, ${assign('body', edit.body)},
+          ${assign('consumed_on', edit.consumedOn)}, ${assign('spoiler', edit.spoiler)},
+          ${assign('visibility', edit.visibility)}, edited_at = ${now}
+        WHERE ${own}`);
+      return readPost(tx, params.id);
+    }),
 
   async 'DELETE /posts/:id'({ params, db }) {
     await db.one(
