@@ -31,6 +31,7 @@ export async function createServer(
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: SMALL_BODY_BYTES,
     requestTimeout: 5 * MINUTE,
+    connectionTimeout: 5 * MINUTE,
     return503OnClosing: false,
     frameworkErrors: replyWithError,
   });

@@ -16,7 +16,7 @@ import { authenticate } from '../privileged/sign-in/sessions';
 import type { Services } from '../services';
 import type { Download, Handlers, Viewer } from './handler';
 import { measureBody, readInput } from './input';
-import type { LoadGuard } from './load';
+import { inTurns, type LoadGuard } from './load';
 import { networkOf, spend } from './rate-limits';
 
 function authorize(viewer: Viewer, access: Access): void {
@@ -49,7 +49,8 @@ export async function serveApi(
 
   for (const route of ROUTES) {
     const endpoint: Endpoint = endpoints[route];
-    const handle = handlers[route] as (call: object) => unknown;
+    const handler = handlers[route] as (call: object) => Promise<unknown>;
+    const handle = endpoint.upload ? inTurns(handler) : handler;
     const { method, path } = locate(route);
     const { access, rate } = rulesOf(route);
 

@@ -11,6 +11,8 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 const MULTIPART_OVERHEAD_BYTES = 2 ** 16;
+/** A smaller upload counts as this much, which bounds how many can wait for their turn. */
+const LEAST_UPLOAD_BYTES = 2 ** 20;
 
 const PARAM_SCHEMAS: Record<string, z.ZodType<string>> = {
   handle: z.string().toLowerCase().pipe(Handle),
@@ -35,8 +37,9 @@ export function measureBody({ headers }: FastifyRequest, { upload }: Endpoint): 
   const limit = upload?.maxBytes ?? LIMITS.jsonBytes;
   if (headers['transfer-encoding']) return limit;
   const declared = Number(headers['content-length'] ?? 0);
-  if (upload && declared > limit + MULTIPART_OVERHEAD_BYTES) throw fileTooLarge(limit);
-  return Math.min(declared, limit);
+  if (!upload) return Math.min(declared, limit);
+  if (declared > limit + MULTIPART_OVERHEAD_BYTES) throw fileTooLarge(limit);
+  return Math.max(declared, LEAST_UPLOAD_BYTES);
 }
 
 async function readFile(

@@ -1,4 +1,5 @@
 import { ApiError, LIMITS } from '@taste-archive/contract';
+import { limitAsync } from 'es-toolkit';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { SECOND } from '../clock';
 import type { Services } from '../services';
@@ -11,6 +12,7 @@ export const CAPACITY = {
   waitingStatements: 400,
   largeBodyBytes: 128 * 2 ** 20,
   largeBodyBytesPerMember: LIMITS.importBytes + LIMITS.avatarBytes,
+  filesOpenPerRoute: 2,
 };
 
 const WARNING_INTERVAL = 10 * SECOND;
@@ -22,6 +24,10 @@ export class Overloaded extends ApiError {
     super('unavailable');
   }
 }
+
+/** A small file can unpack to a great deal, so uploads take turns to be opened. */
+export const inTurns = <Call>(handle: (call: Call) => Promise<unknown>): typeof handle =>
+  limitAsync(handle, CAPACITY.filesOpenPerRoute);
 
 export interface LoadGuard {
   /** Sets memory aside for a request's body, until its reply is sent or its caller leaves. */

@@ -2,9 +2,11 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { sql } from '../../../server/src/db/sql';
+import { CAPACITY } from '../../../server/src/http/load';
 import { createServer } from '../../../server/src/server';
+import { uploadAvatar } from '../../support/pictures';
 import { openWorld } from '../world';
 
 const PAGE = '<!doctype html><title>Taste Archive</title>';
@@ -92,4 +94,20 @@ test.each([
   const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
   const response = await server.inject({ method: 'POST', url, headers, body });
   expect([response.statusCode, response.json().error]).toEqual([status, error]);
+});
+
+test('uploads that arrive together take turns', async () => {
+  const member = await world.member();
+  let [storing, most] = [0, 0];
+  const allArrived = () =>
+    world.db.run(
+      sql`SELECT FROM rate_windows WHERE key = ${`upload by ${member.id}`} AND hits = 6`,
+    );
+  vi.spyOn(world.services.media, 'put').mockImplementation(async () => {
+    most = Math.max(most, ++storing);
+    await vi.waitUntil(() => most > 1 && allArrived(), { timeout: 30_000 });
+    storing--;
+  });
+  await Promise.all(Array.from({ length: 6 }, () => uploadAvatar(member)));
+  expect(most).toBe(CAPACITY.filesOpenPerRoute);
 });
