@@ -57,8 +57,8 @@ export async function gatherCommunity(server: Server): Promise<Community> {
     sql`SELECT id, type, title, release_year AS year, genres, popularity FROM works`,
   );
   const works = rows.map((row) => ({ ...row, name: nameOf(row) }));
-  const work = (name: string): KnownWork =>
-    works.find((each) => each.name === name) ?? missing(name);
+  const worksByName = new Map(works.map((each) => [each.name, each]));
+  const work = (name: string): KnownWork => worksByName.get(name) ?? missing(name);
 
   return { members, works, member, work };
 }

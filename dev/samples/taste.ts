@@ -33,8 +33,10 @@ export const appeal = (member: SampleMember, work: KnownWork): number =>
   1.5 * chance('appeal', member.handle, work.name);
 
 export function ratingOf(member: SampleMember, work: KnownWork): number {
-  const merit = 2.9 + 0.7 * chance('merit', work.name);
+  const merit = 3.4 + 0.5 * chance('merit', work.name);
   const mood = 1.4 * (chance('mood', member.handle, work.name) - 0.5);
-  const stars = merit + mood + 1.3 * Math.tanh(liking(member, work.genres));
+  const leaning = Math.tanh(liking(member, work.genres));
+  // Most of the scale lies below a good work's merit, so a dislike weighs more.
+  const stars = merit + mood + leaning * (leaning < 0 ? 2 : 0.8);
   return Math.min(5, Math.round(stars * 2) / 2);
 }

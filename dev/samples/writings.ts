@@ -14,7 +14,7 @@ function admirersOf(post: SamplePost, { members, work }: Community): Member[] {
   return members.filter(
     (member) =>
       member.handle !== post.by &&
-      chance('like', member.handle, post.body) < 0.1 + 0.3 * liking(member, genres),
+      chance('like', member.handle, post.body) < 0.06 + 0.22 * liking(member, genres),
   );
 }
 
