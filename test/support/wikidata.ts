@@ -1,10 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
+import { mapValues } from 'es-toolkit';
 import { Store } from 'oxigraph';
-
-const mapValues = (map, change) =>
-  Object.fromEntries(Object.entries(map).map(([key, value]) => [key, change(value, key)]));
 
 export const time = (text, precision = 11) => ({ time: `${text}T00:00:00Z`, precision });
 export const ranked = (rank, value) => ({ ...statement(value), rank });
@@ -98,7 +96,6 @@ export async function startWikidata(entities, { redirects = {}, deleted = [], in
       ...Object.fromEntries(searchParams),
       service: pathname.slice(1),
       ids: searchParams.get('ids')?.split('|'),
-      url,
       headers,
       at: Date.now(),
       atOnce: ++open,

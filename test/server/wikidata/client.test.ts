@@ -62,6 +62,11 @@ test("any other refusal stops the build, in Wikidata's words", async () => {
   await expect(read('Q1')).rejects.toThrow('refused: You are blocked.');
 });
 
+test('the address of some other service is named', async () => {
+  const { list } = await connectThrough((response) => response.end('{}'));
+  await expect(list()).rejects.toThrow('/sparql does not answer as Wikidata does');
+});
+
 test('a slow query is halved by year, then by sitelinks, and loses no work', async () => {
   const breaksOff = (response) => response.end('{"results":{"bindings":[TimeoutException');
   const { list, requests } = await connectThrough(status(504), breaksOff);

@@ -1,10 +1,7 @@
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { namesOf } from '../../features/catalog/artist-records';
 import { keysOf } from '../../features/catalog/keys';
 import { titlesOf } from '../../features/catalog/work-records';
-import { BUNDLED_CATALOG_DIR } from '../../paths';
-import { readCatalogFiles } from '../../privileged/catalog/file';
+import { readBundledCatalog } from '../../privileged/catalog/bundled-lines';
 import type { CatalogLine } from '../../privileged/catalog/line';
 
 const identities = (line: CatalogLine): string[] =>
@@ -19,10 +16,8 @@ const identities = (line: CatalogLine): string[] =>
 export async function* sparingBundledTexts(
   lines: AsyncIterable<CatalogLine>,
 ): AsyncGenerator<CatalogLine> {
-  const names = (await readdir(BUNDLED_CATALOG_DIR)).filter((name) => name.endsWith('.jsonl'));
-  const entries = readCatalogFiles(...names.map((name) => join(BUNDLED_CATALOG_DIR, name)));
   const bundled = new Set<string>();
-  for await (const { line } of entries)
+  for await (const { line } of readBundledCatalog())
     for (const identity of identities(line)) bundled.add(identity);
 
   for await (const line of lines) {

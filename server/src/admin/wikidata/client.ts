@@ -60,6 +60,12 @@ const explain = (url: string, error: Error): string =>
     ? `${url} answered ${error.response.status}`
     : `${url} could not be read (${(error.cause as Error | undefined)?.message || error.name})`;
 
+function readAs<Reply>(schema: z.ZodType<Reply>, url: string, reply: unknown): Reply {
+  const parsed = schema.safeParse(reply);
+  if (!parsed.success) throw new Error(`${url} does not answer as Wikidata does`);
+  return parsed.data;
+}
+
 export function connectToWikidata({ sparqlUrl, apiUrl, contact, onRetry }: Connection): Wikidata {
   /** Resolves to undefined after an `expected` failure, which is not retried. */
   const get = (
@@ -94,7 +100,7 @@ export function connectToWikidata({ sparqlUrl, apiUrl, contact, onRetry }: Conne
   async function select(query: string): Promise<string[] | 'too slow'> {
     const reply = await get(sparqlUrl, { query }, ranOutOfTime);
     if (reply === undefined) return 'too slow';
-    return Selection.parse(reply).results.bindings.map(({ work }) =>
+    return readAs(Selection, sparqlUrl, reply).results.bindings.map(({ work }) =>
       work.value.replace(/.*\//, ''),
     );
   }
@@ -116,7 +122,7 @@ export function connectToWikidata({ sparqlUrl, apiUrl, contact, onRetry }: Conne
       if (rest.length < ids.length) return items(rest, detail);
       throw new Error(`${apiUrl} refused: ${refusal.info}`);
     }
-    return Object.entries(Entities.parse(reply).entities).flatMap(([id, entity]) => {
+    return Object.entries(readAs(Entities, apiUrl, reply).entities).flatMap(([id, entity]) => {
       const item = readEntity(entity);
       return item ? [[id, item]] : [];
     });

@@ -1,4 +1,4 @@
-import { range, windowed } from 'es-toolkit';
+import { windowed } from 'es-toolkit';
 import type { Wikidata } from './client';
 import { PROPERTIES } from './entity';
 import { KINDS } from './kinds';
@@ -16,7 +16,7 @@ export interface Slice {
   sitelinks: Span;
 }
 
-const ERAS = windowed([-4000, 1900, 1950, ...range(1970, 2030, 5), 2200], 2) as Span[];
+const ERAS = windowed([-4000, 1900, 1950, 1970, 1990, 2000, 2010, 2020, 2200], 2) as Span[];
 const ABOVE_ALL_SITELINKS = 2000;
 
 export const slicesDownTo = (popularity: number): Slice[] =>
