@@ -36,7 +36,7 @@ export async function createServer(
     frameworkErrors: replyWithError,
   });
   server.setErrorHandler(replyWithError);
-  await secure(server, hosting.publicUrl);
+  secure(server, hosting.publicUrl);
   const load = guardLoad(server, services);
 
   server.get('/health', async () => {

@@ -64,17 +64,34 @@ export interface PageSource {
   size?: number;
 }
 
+const pageTexts = new WeakMap<object, string>();
+
+/** Most pages are sent on unread, so their items stay the text that PostgreSQL wrote. */
+function pageFromText<Item>(itemsText: string, nextCursor: string | null): Page<Item> {
+  let items: Item[] | undefined;
+  const page = Object.freeze({
+    get items() {
+      pageTexts.delete(page);
+      return (items ??= JSON.parse(itemsText) as Item[]);
+    },
+    nextCursor,
+  });
+  pageTexts.set(page, `{"items":${itemsText},"nextCursor":${JSON.stringify(nextCursor)}}`);
+  return page;
+}
+
+/** JSON.stringify, which costs nothing for a page that has not been read. */
+export const toJson = (reply: object): string => pageTexts.get(reply) ?? JSON.stringify(reply);
+
 export async function readPage<Item>(
   db: Queries,
   { item, from, where = sql`true`, order, cursor, size = PAGE_SIZE }: PageSource,
 ): Promise<Page<Item>> {
-  const rows = await db.all<{ item: Item; position: string }>(sql`
-    SELECT ${item} AS item, json_build_array(${keyList(order)})::text AS position
+  const rows = await db.all<{ item: string | null; position: string }>(sql`
+    SELECT (${item})::text AS item, json_build_array(${keyList(order)})::text AS position
     FROM ${from} WHERE (${where}) AND ${afterCursor(order, cursor)}
     ${orderBy(order)} ${size === PAGE_SIZE ? PAGE_LIMIT : sql`LIMIT ${size + 1}`}`);
   const last = rows.length > size ? rows[size - 1] : undefined;
-  return {
-    items: rows.slice(0, size).map((row) => row.item),
-    nextCursor: last ? encodeCursor(JSON.parse(last.position)) : null,
-  };
+  const items = rows.slice(0, size).map(({ item }) => item ?? 'null');
+  return pageFromText(`[${items.join()}]`, last ? encodeCursor(JSON.parse(last.position)) : null);
 }

@@ -1,14 +1,12 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
-export async function secure(
-  server: FastifyInstance,
-  publicUrl: string | undefined,
-): Promise<void> {
-  await server.register(helmet, {
+export function secure(server: FastifyInstance, publicUrl: string | undefined): void {
+  // Fastify's plugin for Helmet would read these options anew for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -28,6 +26,9 @@ export async function secure(
     crossOriginResourcePolicy: { policy: 'same-site' },
     strictTransportSecurity: Boolean(publicUrl),
   });
+  server.addHook('onRequest', (request, reply, next) =>
+    setHeaders(request.raw, reply.raw, () => next()),
+  );
 
   if (!publicUrl) return;
   const { origin } = new URL(publicUrl);
