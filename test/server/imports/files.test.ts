@@ -50,6 +50,19 @@ test('a file reads the same with columns added or moved, and however a spreadshe
   );
 });
 
+test('numbers that a spreadsheet formatted neither join nor lose rows', async () => {
+  const album = { 'RYM Album': '1.27E+07', Release_Date: '1,977' };
+  expect(
+    (await read(rym({ ...album, Title: 'One' }, { ...album, Title: 'Two' }))).titles,
+  ).toMatchObject([{ title: { title: 'One', year: 1977 } }, { title: { title: 'Two' } }]);
+});
+
+test('the sections of our own export can come in any order', async () => {
+  const reversed = Object.fromEntries(Object.entries(JSON.parse(ownExport)).reverse());
+  const { lists, rowCount } = await read(ownExport);
+  expect(await read(JSON.stringify(reversed))).toMatchObject({ lists, rowCount, skipped: [] });
+});
+
 test('a column that is not needed can be dropped', async () => {
   const { titles } = await read('Const,Your Rating,Title,Title Type\ntt0000001,7,Moor,movie\n');
   expect(titles).toMatchObject([{ facts: { verdicts: [{ rating: 3.5 }] } }]);

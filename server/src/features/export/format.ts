@@ -6,7 +6,6 @@ import {
   nullableText,
   Rating,
   requiredText,
-  Timestamp,
   Visibility,
   WorkType,
 } from '@taste-archive/contract';
@@ -18,9 +17,10 @@ export const EXPORT_FILE = 'taste-archive.json';
 export const EXPORT_VERSION = 1;
 
 const Name = requiredText(LIMITS.importedName, 'This is blank');
-const Time = Timestamp.refine((time) => time >= '0001').transform((time) =>
-  new Date(time).toISOString(),
-);
+const Time = z.iso
+  .datetime({ offset: true })
+  .transform((time) => new Date(time).toISOString())
+  .refine((time) => time >= '0001');
 
 export const ExportedWork = z.object({
   id: Id,

@@ -4,14 +4,15 @@ import { Skip, unreadable } from './refusals';
 
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[ T]\d\d?:.*)?$/;
 const YEAR_LAST = /^\d\d?[-/. ]+(?:\d\d?|\p{L}+)[-/. ]+\d{2,4}\b|^\p{L}+ \d\d?, \d{4}$|^\d{5}$/u;
+const THOUSANDS_SEPARATOR = /[,. ](?=\d{3}\b)/g;
 
 export const columnKey = (name: string): string => name.toLowerCase().replace(/[^a-z\d]/g, '');
 
-/** Without what PostgreSQL cannot store, and with one spelling of accents and line ends. */
+/** Without control characters, and with one spelling of accents and line ends. */
 export const storable = (text: string): string =>
   text
-    .replace(/[\0\p{Surrogate}]/gu, '')
     .replace(/\r\n?/g, '\n')
+    .replace(/[^\P{Cc}\t\n]|\p{Surrogate}/gu, '')
     .normalize()
     .trim();
 
@@ -61,7 +62,15 @@ export class Cells {
   year(column: string): number | null {
     const text = this.keyword(column);
     if (!text) return null;
-    return ReleaseYear.safeParse(Number(text)).data ?? this.reject(column, text, 'a year');
+    const year = Number(text.replace(THOUSANDS_SEPARATOR, ''));
+    if (!Number.isInteger(year)) this.reject(column, text, 'a year');
+    return ReleaseYear.safeParse(year).data ?? null;
+  }
+
+  /** Empty unless every digit is there: rounded to 1.27E+07, many ids would be one. */
+  numericId(column: string): string {
+    const text = this.keyword(column).replace(THOUSANDS_SEPARATOR, '');
+    return /^(\d+)(\.0+)?$/.exec(text)?.[1] ?? '';
   }
 
   /** To the nearest half star, a quarter rounding up. Zero means unrated. */

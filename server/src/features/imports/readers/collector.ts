@@ -57,15 +57,14 @@ export class Collector {
     this.skipped.push({ file: excerpt(file), line, title: excerpt(title), reason });
   }
 
-  /** A list's own record, which is not counted as a row. */
+  /** A list's own record, which is not counted as a row. It may come after the list's items. */
   addHeading(list: SourceList): SourceList & { number: number } {
-    let known = this.lists.get(list.keys[0]);
-    if (known) return known;
     limitLength([list.title, list.criterion], LIMITS.storedText, 'text');
-    if (this.lists.size === LIMITS.importLists) throw tooLarge(LIMITS.importLists, 'lists');
-    const title = isBlank(list.title) ? 'Untitled' : list.title;
-    this.lists.set(list.keys[0], (known = { ...list, title, number: this.lists.size }));
-    return known;
+    const number = this.lists.get(list.keys[0])?.number ?? this.lists.size;
+    if (number === LIMITS.importLists) throw tooLarge(LIMITS.importLists, 'lists');
+    const numbered = { ...list, title: isBlank(list.title) ? 'Untitled' : list.title, number };
+    this.lists.set(list.keys[0], numbered);
+    return numbered;
   }
 
   addArtist(artist: LikedArtist): void {
@@ -74,7 +73,10 @@ export class Collector {
 
   addRow({ title, verdicts = [], marks = [], items = [] }: Row): void {
     this.check({ title, verdicts, marks, items });
-    const numbered = items.map(({ list, note }) => ({ list: this.addHeading(list).number, note }));
+    const numbered = items.map(({ list, note }) => ({
+      list: (this.lists.get(list.keys[0]) ?? this.addHeading(list)).number,
+      note,
+    }));
     // A row on several shelves weighs as much as several rows.
     items.slice(1).forEach(() => this.countLine());
 

@@ -11,7 +11,7 @@ export const goodreadsReader: CsvReader = {
   required: ['Title', 'Author', 'My Rating'],
   titleColumn: 'Title',
   read(cells) {
-    const [id, fullTitle] = [cells.text('Book Id'), cells.text('Title')];
+    const [id, fullTitle] = [cells.numericId('Book Id'), cells.text('Title')];
     const addedAt = cells.time('Date Added');
     const shelved = shelve({
       status: cells.keyword('Exclusive Shelf'),
@@ -41,7 +41,7 @@ export const goodreadsReader: CsvReader = {
         year: cells.year('Original Publication Year') ?? cells.year('Year Published'),
         creators: compact([cells.text('Author'), ...cells.commaSeparated('Additional Authors')]),
         externalIds: { goodreads: [id], isbn: readIsbns(cells.text('ISBN13'), cells.text('ISBN')) },
-        keys: [id || fullTitle],
+        keys: [id || `${fullTitle} by ${cells.text('Author')}`],
       },
     };
   },

@@ -12,6 +12,7 @@ export const rymReader: CsvReader = {
   read(cells) {
     const joined = (...columns: string[]): string =>
       oneLine(storable(decodeHTMLStrict(columns.map((column) => cells.text(column)).join(' '))));
+    const [id, year] = [cells.numericId('RYM Album'), cells.year('Release_Date')];
     const title = joined('Title');
     const artist = joined('First Name', 'Last Name');
     const verdict = {
@@ -25,10 +26,10 @@ export const rymReader: CsvReader = {
       title: {
         type: 'music',
         title,
-        year: cells.year('Release_Date'),
+        year,
         creators: compact([artist, joined('First Name localized', 'Last Name localized')]),
-        externalIds: { rym: [cells.text('RYM Album')] },
-        keys: [cells.text('RYM Album') || `${title} by ${artist}`],
+        externalIds: { rym: [id] },
+        keys: [id || `${title} (${year}) by ${artist}`],
       },
       verdicts: hasVerdict(verdict) ? [verdict] : [],
       marks: wished ? [{ kind: 'later', seenOn: [], addedAt: null }] : [],

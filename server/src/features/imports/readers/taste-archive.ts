@@ -25,7 +25,6 @@ const isPrivate = (record: { visibility: string; hidden?: boolean }): boolean =>
   record.visibility === 'private' || record.hidden === true;
 
 function sectionReaders(history: Collector): Map<unknown, (value: unknown) => void> {
-  const lists = new Map<string, SourceList>();
   const sections = {
     posts(value: unknown) {
       const post = parse(format.ExportedPost, value);
@@ -49,12 +48,11 @@ function sectionReaders(history: Collector): Map<unknown, (value: unknown) => vo
       const exported = parse(format.ExportedList, value);
       const { id, title, criterion, createdAt, updatedAt } = exported;
       const list = { title, criterion, createdAt, updatedAt, private: isPrivate(exported) };
-      lists.set(id, history.addHeading({ ...list, keys: [id] }));
+      history.addHeading({ ...list, keys: [id] });
     },
     listItems(value: unknown) {
       const { listId, work, note } = parse(format.ExportedListItem, value);
-      const list = lists.get(listId);
-      if (!list) throw new Skip('Its list is missing from the file');
+      const list: SourceList = { keys: [listId], title: '', private: true };
       history.addRow({ title: titleOf(work), items: [{ list, note }] });
     },
   };
