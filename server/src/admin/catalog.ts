@@ -13,7 +13,8 @@ function progressPrinter(): (progress: Progress) => void {
   return ({ step, lines, total }) => {
     if (step === last.step && performance.now() - last.at < 2 * SECOND) return;
     last = { step, at: performance.now() };
-    console.log(`${step}: ${count(lines)}${total ? ` of ${count(total)}` : ''} lines done`);
+    const share = [lines, total].flatMap((value) => (value ? count(value) : [])).join(' of ');
+    console.log(share ? `${step}: ${share} lines` : step);
   };
 }
 

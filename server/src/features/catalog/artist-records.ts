@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
-import { keysOf, saveKeys, selectExternalIds, type CatalogRecord } from './keys';
-import { refreshWorksOf } from './work-records';
+import { keysOf, newId, saveKeys, selectExternalIds, type CatalogRecord } from './keys';
 
 export interface ArtistRecord extends CatalogRecord {
   name: string;
@@ -14,7 +12,7 @@ export interface ArtistRecord extends CatalogRecord {
 }
 
 export const newArtist = (name: string, source: ArtistRecord['source']): ArtistRecord => ({
-  id: randomUUID(),
+  id: newId(source),
   name,
   altNames: [],
   image: null,
@@ -41,11 +39,11 @@ export const readArtists = (db: Queries, ids: string[]): Promise<ArtistRecord[]>
       ${selectExternalIds('artist', sql`a.id`)} AS "externalIds"
     FROM artists a WHERE id = ANY (${ids})`);
 
-/** Adds or replaces artists. Search ranks them by their works, so index them once those are saved. */
+/** Adds or replaces artists. Once their works are saved, index them, and refresh a renamed one's works. */
 export async function saveArtists(tx: Queries, artists: ArtistRecord[]): Promise<void> {
   if (!artists.length) return;
-  const saved = await tx.all<{ id: string; renamed: boolean | null }>(sql`
-    INSERT INTO artists AS a (
+  await tx.run(sql`
+    INSERT INTO artists (
       id, name, alt_names, image_url, birth_year, birth_place, bio, source, operator_fields)
     SELECT * FROM json_to_recordset(${JSON.stringify(artists)}) AS (
       id uuid, name text, "altNames" text[], image text, "birthYear" smallint, "birthPlace" text,
@@ -53,11 +51,6 @@ export async function saveArtists(tx: Queries, artists: ArtistRecord[]): Promise
     ON CONFLICT (id) DO UPDATE SET
       name = excluded.name, alt_names = excluded.alt_names, image_url = excluded.image_url,
       birth_year = excluded.birth_year, birth_place = excluded.birth_place, bio = excluded.bio,
-      source = excluded.source, operator_fields = excluded.operator_fields
-    RETURNING id, name <> (SELECT name FROM artists before WHERE before.id = a.id) AS renamed`);
+      source = excluded.source, operator_fields = excluded.operator_fields`);
   await saveKeys(tx, 'artist', artists, (artist) => keysOf(namesOf(artist)));
-  await refreshWorksOf(
-    tx,
-    saved.filter(({ renamed }) => renamed).map(({ id }) => id),
-  );
 }

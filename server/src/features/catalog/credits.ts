@@ -3,7 +3,7 @@ import { sql } from '../../db/sql';
 import { sameNameKey } from '../../text/normalise';
 import { indexArtists } from '../search/indexing';
 import { newArtist, saveArtists, type ArtistRecord } from './artist-records';
-import { keysOf } from './keys';
+import { idsOf, keysOf } from './keys';
 import type { Credit, WorkRecord } from './work-records';
 
 /** A credit whose artist may be known only by name. */
@@ -28,24 +28,29 @@ async function readNamesakes(tx: Queries, names: string[]): Promise<Map<string, 
   return new Map(rows.map(({ key, namesakes }) => [key, namesakes]));
 }
 
-const isCreditedOn =
-  (work: WorkRecord) =>
-  ({ id }: Namesake): boolean =>
-    work.credits.some(({ artistId }) => artistId === id);
-
 /** Where two described people fit equally, the credit goes to the bare name rather than to a guess. */
 function choose(
   namesakes: Namesake[],
   credit: NamedCredit,
   work: WorkRecord,
 ): Namesake | undefined {
-  const credited = namesakes.find(isCreditedOn(work));
-  if (credited) return credited;
-  const born = namesakes.filter(
-    ({ described, birthYear }) => described && (birthYear ?? -Infinity) <= (work.year ?? Infinity),
+  const byMainNameIfAny = (artists: Namesake[]): Namesake[] => {
+    if (artists.length < 2) return artists;
+    const named = artists.filter(({ name }) => sameNameKey(name) === sameNameKey(credit.artist));
+    return named.length ? named : artists;
+  };
+  const [credited] = byMainNameIfAny(
+    work.credits.flatMap(({ artistId, role }) =>
+      namesakes.filter(({ id }) => id === artistId && role === credit.role),
+    ),
   );
-  const named = born.filter(({ name }) => sameNameKey(name) === sameNameKey(credit.artist));
-  const likely = named.length ? named : born;
+  if (credited) return credited;
+  const likely = byMainNameIfAny(
+    namesakes.filter(
+      ({ described, birthYear }) =>
+        described && (birthYear ?? -Infinity) <= (work.year ?? Infinity),
+    ),
+  );
   const inRole = likely.filter(({ roles }) => roles.includes(credit.role));
   const only = [likely, inRole].find(({ length }) => length === 1)?.[0];
   return only ?? namesakes.find(({ described }) => !described);
@@ -89,10 +94,6 @@ export async function resolveCredits<Wanted extends { work: WorkRecord; credits:
   const artists = [...toSave.values()];
   await saveArtists(tx, artists);
   // A load indexes its artists at the end. A member's have no popular works to wait for.
-  if (source === 'member')
-    await indexArtists(
-      tx,
-      artists.map(({ id }) => id),
-    );
+  if (source === 'member') await indexArtists(tx, idsOf(artists));
   return resolved;
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { uniq } from 'es-toolkit';
 import type { Queries } from '../../db/queries';
 import { raw, sql, type Sql } from '../../db/sql';
@@ -26,6 +27,18 @@ export const tablesOf = (
   recordId: raw(`${kind}_id`),
 });
 
+const ID_PREFIX = randomUUID().slice(0, -12);
+let idsGiven = 0;
+
+/**
+ * The catalog's ids count up, so that a load adds to one end of every index. A member's are random,
+ * since a work opens by its id and an imported one must not be guessed.
+ */
+export const newId = (source: CatalogRecord['source']): string =>
+  source === 'member' ? randomUUID() : ID_PREFIX + (idsGiven++).toString(16).padStart(12, '0');
+
+export const idsOf = (records: { id: string }[]): string[] => records.map(({ id }) => id);
+
 export const keysOf = (names: string[]): string[] => uniq(uniq(names).map(sameNameKey));
 
 export function selectExternalIds(kind: Kind, id: Sql): Sql {
@@ -44,18 +57,19 @@ export async function saveKeys<Saved extends CatalogRecord>(
   keysOfRecord: (record: Saved) => string[],
 ): Promise<void> {
   const { keys, externalIds, recordId } = tablesOf(kind);
-  const ids = records.map(({ id }) => id);
-  const rows = records.map((record) => ({
-    id: record.id,
-    keys: keysOfRecord(record),
-    schemes: record.externalIds,
-  }));
+  const keyRows = records.flatMap((record) =>
+    keysOfRecord(record).map((key) => ({ key, id: record.id })),
+  );
+  const idRows = records.flatMap(({ id, externalIds }) =>
+    Object.entries(externalIds).flatMap(([scheme, values]) =>
+      values.map((value) => ({ scheme, value, id })),
+    ),
+  );
   for (const table of [keys, externalIds])
-    await tx.run(sql`DELETE FROM ${table} WHERE ${recordId} = ANY (${ids})`);
+    await tx.run(sql`DELETE FROM ${table} WHERE ${recordId} = ANY (${idsOf(records)})`);
   await tx.run(sql`
-    WITH saved AS (
-      SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS (id uuid, keys text[], schemes json)),
-    saved_keys AS (INSERT INTO ${keys} SELECT unnest(keys), id FROM saved)
+    INSERT INTO ${keys} SELECT * FROM json_to_recordset(${JSON.stringify(keyRows)}) AS (key text, id uuid)`);
+  await tx.run(sql`
     INSERT INTO ${externalIds}
-    SELECT scheme.key, json_array_elements_text(scheme.value), id FROM saved, json_each(schemes) scheme`);
+    SELECT * FROM json_to_recordset(${JSON.stringify(idRows)}) AS (scheme text, value text, id uuid)`);
 }

@@ -11,9 +11,9 @@ import { sql } from '../../db/sql';
 import type { Handlers } from '../../http/handler';
 import { sameNameKey } from '../../text/normalise';
 import { resolveCredits } from './credits';
-import { keysOf } from './keys';
+import { idsOf, keysOf } from './keys';
 import { creatorNames, creatorsDiffer, sharePerson } from './same-person';
-import { newWork, readWorks, saveWorks, type WorkRecord } from './work-records';
+import { newWork, readWorks, refreshWorks, saveWorks, type WorkRecord } from './work-records';
 
 export interface WantedWork {
   type: WorkType;
@@ -116,6 +116,12 @@ export const correctMemberWork = (db: Queries, id: string, correction: WantedWor
     if (work?.source !== 'member')
       throw new ApiError('forbidden', { message: 'Only a member-added work can be corrected' });
     await saveAsWanted(tx, [[work, correction]], 'moderator');
+    // The correction may have respelt a creator whom other works name too.
+    const others = await tx.all<{ id: string }>(sql`
+      SELECT other.work_id AS id
+      FROM credits own JOIN credits other USING (artist_id) JOIN artists a ON a.id = artist_id
+      WHERE own.work_id = ${id} AND other.work_id <> ${id} AND a.source = 'member'`);
+    await refreshWorks(tx, idsOf(others));
   });
 
 export const memberWorkHandlers: Handlers<typeof memberWorkEndpoints> = {

@@ -1,13 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { WorkType } from '@taste-archive/contract';
-import { chunk } from 'es-toolkit';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
 import { indexWorks } from '../search/indexing';
 import { markedShortKey } from './book-titles';
-import { keysOf, saveKeys, selectExternalIds, type CatalogRecord } from './keys';
-
-const ARTISTS_AT_A_TIME = 100;
+import { idsOf, keysOf, newId, saveKeys, selectExternalIds, type CatalogRecord } from './keys';
 
 export interface Credit {
   role: string;
@@ -35,7 +31,7 @@ export const newWork = (
   title: string,
   source: WorkRecord['source'],
 ): WorkRecord => ({
-  id: randomUUID(),
+  id: newId(source),
   type,
   title,
   originalTitle: null,
@@ -90,7 +86,7 @@ export const readWorks = (db: Queries, ids: string[]): Promise<WorkRecord[]> =>
 /** Adds or replaces works, with everything that is derived from them. A merged or hidden one stays so. */
 export async function saveWorks(tx: Queries, works: WorkRecord[]): Promise<void> {
   if (!works.length) return;
-  const ids = works.map(({ id }) => id);
+  const ids = idsOf(works);
   const rows = works.map(({ credits, ...work }) => ({
     ...work,
     creatorIds: [...new Set(credits.filter(isCreator).map(({ artistId }) => artistId))],
@@ -129,12 +125,6 @@ export async function saveWorks(tx: Queries, works: WorkRecord[]): Promise<void>
   await indexWorks(tx, ids);
 }
 
-/** A work's creator line and search terms hold the names of its artists. */
-export async function refreshWorksOf(tx: Queries, artistIds: string[]): Promise<void> {
-  for (const someArtistIds of chunk(artistIds, ARTISTS_AT_A_TIME)) {
-    const { ids } = await tx.one<{ ids: string[] }>(
-      sql`SELECT ARRAY(SELECT work_id FROM credits WHERE artist_id = ANY (${someArtistIds})) AS ids`,
-    );
-    await saveWorks(tx, await readWorks(tx, ids));
-  }
-}
+/** For when one of their artists has been renamed. */
+export const refreshWorks = async (tx: Queries, ids: string[]): Promise<void> =>
+  saveWorks(tx, await readWorks(tx, ids));

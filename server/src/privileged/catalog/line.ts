@@ -12,20 +12,20 @@ import { sameNameKey } from '../../text/normalise';
 
 const MAX = { name: 1000, id: 300, label: 100, address: 2000, list: 1000 };
 
-const isEmpty = (value: unknown): boolean =>
-  typeof value === 'object'
-    ? !Object.keys(value ?? {}).length
-    : typeof value === 'string'
-      ? isBlank(value)
-      : value === undefined;
+function isEmpty(value: unknown): boolean {
+  if (typeof value === 'string') return isBlank(value);
+  if (Array.isArray(value)) return !value.length;
+  return typeof value !== 'number' && !Object.keys(value ?? {}).length;
+}
 
 type Filled<Fields> = { [Field in keyof Fields]: Exclude<Fields[Field], null> };
 
 /** Null, blank text and an empty list all mean the same as a field that is left out. */
-const dropEmpty = <Fields extends object>(fields: Fields): Filled<Fields> =>
-  Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => !isEmpty(value)),
-  ) as Filled<Fields>;
+function dropEmpty<Fields extends object>(fields: Fields): Filled<Fields> {
+  const filled = {} as Fields;
+  for (const field in fields) if (!isEmpty(fields[field])) filled[field] = fields[field];
+  return filled as Filled<Fields>;
+}
 
 const setOf = (item: z.ZodString): z.ZodArray<z.ZodString> =>
   z
@@ -34,7 +34,9 @@ const setOf = (item: z.ZodString): z.ZodArray<z.ZodString> =>
     .overwrite((items) => [...new Set(items)].filter((value) => !isBlank(value)));
 
 const VOCABULARY = new Map(GENRES.map((genre) => [sameNameKey(genre), genre]));
-const Genre = text(MAX.label).overwrite((genre) => VOCABULARY.get(sameNameKey(genre)) ?? genre);
+const Genre = text(MAX.label).overwrite(
+  (genre) => VOCABULARY.get(genre) ?? VOCABULARY.get(sameNameKey(genre)) ?? genre,
+);
 
 const Name = requiredText(MAX.name, 'Enter some text');
 const Label = requiredText(MAX.label, 'Enter some text').toLowerCase();
@@ -48,7 +50,8 @@ const ExternalIds = z
         [z.string().transform((id) => [id]), z.array(z.string())],
         'Give a string or a list of strings',
       )
-      .pipe(setOf(LineId).overwrite((ids) => ids.toSorted())),
+      .pipe(setOf(LineId).overwrite((ids) => ids.toSorted()))
+      .nullable(),
   )
   .transform(dropEmpty);
 

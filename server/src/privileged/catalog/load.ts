@@ -1,20 +1,25 @@
 import { takeTurn } from '../../db/locks';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
-import { BATCH_SIZE } from './batches';
+import { BATCH_SIZE, queued } from './batches';
+import { finish, noteArtistNames } from './finish';
 import type { Entry } from './line';
 import { matchArtists, matchWorks } from './match';
 import { stageLines } from './stage';
 import type { Origin } from './update';
-import { prepareWorkspace } from './workspace';
+import { prepareWorkspace, withoutScans } from './workspace';
 import { writeLines, type Tally } from './write';
-import { artistWriter, indexTouchedArtists, workWriter } from './writers';
+import { artistWriter, workWriter } from './writers';
 
 export interface Progress {
-  step: 'Reading' | 'Matching' | 'Writing';
-  lines: number;
-  /** Known once the file has been read. */
+  step: 'Reading' | 'Matching artists' | 'Matching works' | 'Writing' | 'Finishing';
+  lines?: number;
   total?: number;
+}
+
+export interface Summary {
+  works: Tally;
+  artists: Tally;
 }
 
 export interface Load {
@@ -26,32 +31,36 @@ export interface Load {
 
 export const waitForOtherLoads = (tx: Queries): Promise<void> => takeTurn(tx, 'catalog load');
 
+async function runSteps(
+  tx: Queries,
+  { read, origin, onProgress = () => {} }: Load,
+): Promise<Summary> {
+  await waitForOtherLoads(tx);
+  await prepareWorkspace(tx);
+  const total = await stageLines(tx, read(), (lines) => onProgress({ step: 'Reading', lines }));
+  let lines = 0;
+  const onWritten = (count: number): void =>
+    onProgress({ step: 'Writing', lines: (lines += count), total });
+
+  // Artists come first, since their other names help to recognise their works.
+  onProgress({ step: 'Matching artists' });
+  await matchArtists(tx);
+  await noteArtistNames(tx);
+  const artists = await withoutScans(tx, () => writeLines(tx, artistWriter, origin, onWritten));
+
+  onProgress({ step: 'Matching works' });
+  await matchWorks(tx);
+  const works = await withoutScans(tx, () => writeLines(tx, workWriter, origin, onWritten));
+
+  onProgress({ step: 'Finishing' });
+  await withoutScans(tx, () => finish(tx));
+  if (total > BATCH_SIZE) await tx.run(sql`ANALYZE works, artists, credits`);
+  return { works, artists };
+}
+
 /**
  * Adds or updates the records of a catalog, all or nothing. It changes no key of a work or an
  * artist, so members can go on reading and recording them meanwhile.
  */
-export const loadCatalog = (
-  bulkDb: Queries,
-  { read, origin, onProgress }: Load,
-): Promise<{ works: Tally; artists: Tally }> =>
-  bulkDb.transaction(async (tx) => {
-    await waitForOtherLoads(tx);
-    await prepareWorkspace(tx);
-    const total = await stageLines(tx, read(), (lines) => onProgress?.({ step: 'Reading', lines }));
-    let lines = 0;
-    const onWritten = (count: number): void =>
-      onProgress?.({ step: 'Writing', lines: (lines += count), total });
-
-    // Artists come first, since their other names help to recognise their works.
-    onProgress?.({ step: 'Matching', lines, total });
-    await matchArtists(tx);
-    const artists = await writeLines(tx, artistWriter, origin, onWritten);
-    onProgress?.({ step: 'Matching', lines, total });
-    await matchWorks(tx);
-    const works = await writeLines(tx, workWriter, origin, onWritten);
-    await indexTouchedArtists(tx);
-
-    if (total > BATCH_SIZE)
-      await tx.run(sql`ANALYZE works, artists, credits, work_keys, artist_keys`);
-    return { works, artists };
-  });
+export const loadCatalog = (bulkDb: Queries, load: Load): Promise<Summary> =>
+  bulkDb.transaction((tx) => queued(tx, (queue) => runSteps(queue, load)));

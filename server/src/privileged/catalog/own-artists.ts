@@ -23,20 +23,34 @@ export async function readOwnArtists(tx: Queries, changes: WorkChange[]): Promis
       SELECT 'id ' || id, id FROM unnest(${[...lineIds]}::text[]) id
       UNION ALL
       SELECT 'name ' || keys[1], min(id) FROM lines
-      WHERE kind = 'artist' AND keys[1] = ANY (${keysOf(names)}) GROUP BY keys[1] HAVING count(*) = 1
+      WHERE kind = 'artist' AND place IS NOT NULL AND keys[1] = ANY (${keysOf(names)})
+      GROUP BY keys[1] HAVING count(*) = 1
     ) own (reference, line_id)
     JOIN artist_line_ids USING (line_id) JOIN artists a ON a.id = artist_id`);
   return new Map(rows.map(({ reference, ...artist }) => [reference, artist]));
 }
 
+/** The stored credit that another source writes differently, such as with a middle name. */
+function findVariant(
+  credit: NamedCredit,
+  given: NamedCredit[],
+  stored: Credit[],
+): Credit | undefined {
+  const isAlike = ({ role, artist }: NamedCredit): boolean =>
+    role === credit.role && samePerson(artist, credit.artist);
+  const variants = stored.filter(isAlike);
+  return variants.length === 1 && given.filter(isAlike).length === 1 ? variants[0] : undefined;
+}
+
 /** A line's credits, with every artist that the file or the stored work settles. */
 export function creditsOf(change: WorkChange, own: OwnArtists): NamedCredit[] {
   const stored = change.shared ? change.stored.credits : [];
-  return (writable(change).credits ?? []).map(({ role, artist, artistId }) => ({
-    artist,
-    ...(own.get(artistId ? `id ${artistId}` : `name ${sameNameKey(artist)}`) ??
-      stored.find((credit) => sameNameKey(credit.artist) === sameNameKey(artist)) ??
-      stored.find((credit) => credit.role === role && samePerson(credit.artist, artist))),
-    role,
-  }));
+  const given = writable(change).credits ?? [];
+  return given.map((credit) => {
+    const { role, artist, artistId } = credit;
+    const settled =
+      own.get(artistId ? `id ${artistId}` : `name ${sameNameKey(artist)}`) ??
+      findVariant(credit, given, stored);
+    return settled ? { ...settled, role } : { artist, role };
+  });
 }

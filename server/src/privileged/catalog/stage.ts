@@ -4,21 +4,25 @@ import { sql } from '../../db/sql';
 import { namesOf } from '../../features/catalog/artist-records';
 import { keysOf } from '../../features/catalog/keys';
 import { workKeysOf } from '../../features/catalog/work-records';
-import { BATCH_SIZE, readBatches } from './batches';
+import { inBatches, overlap, readBatches } from './batches';
 import type { Entry } from './line';
 
 function stagedRow({ place, line }: Entry): object {
   // A line without an id is known by its content, so that loading it again finds the same record.
   const id = line.id ?? createHash('sha256').update(JSON.stringify(line)).digest('base64url');
-  const common = { id, place, line, external_ids: line.externalIds };
-  if (line.type === 'artist') return { ...common, kind: 'artist', keys: keysOf(namesOf(line)) };
+  const external_ids = line.externalIds;
+  if (line.type === 'artist')
+    return { kind: 'artist', id, keys: keysOf(namesOf(line)), external_ids, place, line };
   return {
-    ...common,
     kind: 'work',
+    id,
     type: line.type,
     year: line.year,
     keys: workKeysOf(line),
+    external_ids,
     has_artist_ids: line.credits?.some(({ artistId }) => artistId),
+    place,
+    line,
   };
 }
 
@@ -44,11 +48,10 @@ async function makeIdsUnique(tx: Queries): Promise<void> {
     );
 }
 
-/** An `artistId` that is neither in the file nor stored gets a line made from its credit. */
+/** An `artistId` that is neither in the file nor stored gets a line, without a place, from its credit. */
 async function stageCreditedArtists(tx: Queries): Promise<void> {
   const missing = sql`
-    SELECT min(place) AS place,
-      json_build_object('type', 'artist', 'id', "artistId", 'name', min(artist)) AS line
+    SELECT json_build_object('type', 'artist', 'id', "artistId", 'name', min(artist)) AS line
     FROM lines, json_to_recordset(line -> 'credits') AS (artist text, "artistId" text)
     WHERE has_artist_ids AND "artistId" IS NOT NULL
       AND NOT EXISTS (SELECT FROM lines WHERE kind = 'artist' AND id = "artistId")
@@ -66,14 +69,11 @@ export async function stageLines(
   entries: AsyncIterable<Entry> | Iterable<Entry>,
   onRead: (count: number) => void,
 ): Promise<number> {
-  const batch: Entry[] = [];
   let read = 0;
-  for await (const entry of entries) {
-    if (batch.push(entry) < BATCH_SIZE) continue;
-    await stage(tx, batch.splice(0));
-    onRead((read += BATCH_SIZE));
-  }
-  await stage(tx, batch);
+  await overlap(inBatches(entries), async (batch) => {
+    await stage(tx, batch);
+    onRead((read += batch.length));
+  });
   await tx.run(sql`CREATE INDEX ON lines (id)`);
   await tx.run(sql`CREATE INDEX ON lines USING hash ((keys[1])) WHERE kind = 'artist'`);
   await tx.run(sql`ANALYZE lines (kind, id, type, year, has_artist_ids)`);

@@ -27,14 +27,13 @@ export function writable<Line extends CatalogLine>({
   stored,
   origin,
 }: Change<Line, CatalogRecord>): Partial<Line> {
-  const kept = [
-    'id',
-    ...(line.type === 'artist' ? ['type'] : []),
-    ...(origin === 'bundled' ? stored.operatorFields : []),
-  ];
-  return Object.fromEntries(
-    Object.entries(line).filter(([field]) => !kept.includes(field)),
-  ) as Partial<Line>;
+  const fields: Partial<Line> = {};
+  for (const field in line) {
+    const ofLineOnly = field === 'id' || (field === 'type' && line.type === 'artist');
+    const operators = origin === 'bundled' && stored.operatorFields.includes(field);
+    if (!ofLineOnly && !operators) fields[field] = line[field];
+  }
+  return fields;
 }
 
 function overlay<Stored extends CatalogRecord>(
@@ -53,6 +52,7 @@ function overlay<Stored extends CatalogRecord>(
 
 /** One spelling of each name, without those in `shown`. */
 function otherNames(names: string[], shown: string[]): string[] {
+  if (!names.length) return [];
   const seen = new Set(keysOf(shown));
   return names.filter((name) => !seen.has(sameNameKey(name)) && seen.add(sameNameKey(name)));
 }

@@ -1,5 +1,3 @@
-import type { Queries } from '../../db/queries';
-import { sql } from '../../db/sql';
 import {
   newArtist,
   readArtists,
@@ -7,34 +5,18 @@ import {
   type ArtistRecord,
 } from '../../features/catalog/artist-records';
 import { resolveCredits } from '../../features/catalog/credits';
+import { idsOf } from '../../features/catalog/keys';
 import {
   newWork,
   readWorks,
   saveWorks,
   type WorkRecord,
 } from '../../features/catalog/work-records';
-import { indexArtists } from '../../features/search/indexing';
-import { readBatches } from './batches';
+import { noteTouchedArtists } from './finish';
 import type { ArtistLine, WorkLine } from './line';
 import { creditsOf, readOwnArtists } from './own-artists';
 import { updatedArtist, updatedWork } from './update';
 import type { Writer } from './write';
-
-async function touchArtists(tx: Queries, ids: string[]): Promise<void> {
-  await tx.run(sql`INSERT INTO touched_artists SELECT unnest(${[...new Set(ids)]}::uuid[])`);
-}
-
-/** Search ranks an artist by their works, so each is indexed once, after all of those. */
-export async function indexTouchedArtists(tx: Queries): Promise<void> {
-  for await (const rows of readBatches<{ id: string }>(
-    tx,
-    sql`SELECT DISTINCT id FROM touched_artists`,
-  ))
-    await indexArtists(
-      tx,
-      rows.map(({ id }) => id),
-    );
-}
 
 export const artistWriter: Writer<ArtistLine, ArtistRecord> = {
   kind: 'artist',
@@ -43,10 +25,7 @@ export const artistWriter: Writer<ArtistLine, ArtistRecord> = {
   update: (_, changes) => changes.map(updatedArtist),
   async save(tx, artists) {
     await saveArtists(tx, artists);
-    await touchArtists(
-      tx,
-      artists.map(({ id }) => id),
-    );
+    await noteTouchedArtists(tx, idsOf(artists));
   },
 };
 
@@ -66,7 +45,7 @@ export const workWriter: Writer<WorkLine, WorkRecord> = {
   },
   async save(tx, works) {
     await saveWorks(tx, works);
-    await touchArtists(
+    await noteTouchedArtists(
       tx,
       works.flatMap(({ credits }) => credits.map(({ artistId }) => artistId)),
     );
