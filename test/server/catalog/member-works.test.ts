@@ -127,3 +127,10 @@ test("a correction changes a member's work and what it is recognised by, but nev
     code: 'forbidden',
   });
 });
+
+test('an added work and its creator are found at once', async () => {
+  const { id } = await add(book('Bladderwort Summer', { creator: 'Oona Threlfall' }));
+  const found = async (route, q) => ids((await ben.call(route, { query: { q } })).items);
+  expect(await found('GET /search/works', 'bladderw')).toEqual([id]);
+  expect(await found('GET /search/artists', 'threlfall')).toEqual([(await creatorOf(id)).id]);
+});
