@@ -19,6 +19,11 @@ await writeFile(join(webAppDir, SCRIPT), 'start()');
 await writeFile(join(webAppDir, `${SCRIPT}.gz`), gzipSync('start()'));
 
 const world = await openWorld({ hosting: { publicUrl: 'https://example.test', webAppDir } });
+const apiOnly = await createServer(world.services, {
+  trustProxy: ['10.0.0.0/8'],
+  webAppDir: join(webAppDir, 'unbuilt'),
+});
+const member = await world.member();
 const open = (path, headers = {}) => fetch(world.url + path, { headers, redirect: 'manual' });
 
 test.each(['/', '/health', '/api/v1/about', '/api/v1/me', '/api/v1/nothing'])(
@@ -46,9 +51,8 @@ test('a request that reached the proxy without TLS is sent to the public address
 });
 
 test('only the proxy is believed about where a request came from', async () => {
-  const server = await createServer(world.services, { trustProxy: ['10.0.0.0/8'] });
   for (const remoteAddress of ['10.1.2.3', '198.51.100.1']) {
-    await server.inject({
+    await apiOnly.inject({
       method: 'POST',
       url: '/api/v1/auth/code',
       body: { email: 'someone@example.test' },
@@ -57,7 +61,9 @@ test('only the proxy is believed about where a request came from', async () => {
     });
   }
   expect(
-    await world.db.all(sql`SELECT key FROM rate_windows WHERE key LIKE 'code from%' ORDER BY key`),
+    await world.db.all(
+      sql`SELECT key FROM rate_windows WHERE key ~ '^code from (?!127)' ORDER BY key`,
+    ),
   ).toEqual([{ key: 'code from 198.51.100.1' }, { key: 'code from 203.0.113.1' }]);
 });
 
@@ -79,9 +85,8 @@ test('a script is served compressed, and cached for good', async () => {
 });
 
 test('without a built web app, the API is still served', async () => {
-  const server = await createServer(world.services, { webAppDir: join(webAppDir, 'unbuilt') });
-  expect((await server.inject('/api/v1/about')).statusCode).toBe(200);
-  expect((await server.inject('/')).json()).toMatchObject({ error: 'not_found' });
+  expect((await apiOnly.inject('/api/v1/about')).statusCode).toBe(200);
+  expect((await apiOnly.inject('/')).json()).toMatchObject({ error: 'not_found' });
 });
 
 test.each([
@@ -90,14 +95,12 @@ test.each([
   ['/api/v1/posts', JSON.stringify('x'.repeat(2 ** 20)), 413, 'too_large'],
   ['/api/v1/auth/code', JSON.stringify('x'.repeat(2 ** 16)), 413, 'too_large'],
 ])('a malformed or oversized request to %s is refused (%#)', async (url, body, status, error) => {
-  const [server, { token }] = await Promise.all([createServer(world.services), world.member()]);
-  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
-  const response = await server.inject({ method: 'POST', url, headers, body });
+  const headers = { authorization: `Bearer ${member.token}`, 'content-type': 'application/json' };
+  const response = await apiOnly.inject({ method: 'POST', url, headers, body });
   expect([response.statusCode, response.json().error]).toEqual([status, error]);
 });
 
 test('uploads that arrive together take turns', async () => {
-  const member = await world.member();
   let [storing, most] = [0, 0];
   const allArrived = () =>
     world.db.run(

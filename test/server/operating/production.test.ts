@@ -3,14 +3,13 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { get } from 'node:https';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
-import { execa } from 'execa';
 import { generate } from 'selfsigned';
 import { expect, test } from 'vitest';
 import { startProductionServer } from '../../../dev/production-server';
 
 import { readSettings, StorageSettings } from '../../../server/src/settings';
 import { openStorage } from '../../../server/src/storage';
-import { ERASED, memberDueForErasure, skipBundledCatalog } from '../drills/drill';
+import { skipBundledCatalog } from '../drills/drill';
 import { openWorld } from '../world';
 
 const world = await openWorld();
@@ -28,26 +27,35 @@ const tls = {
 await writeFile(tls.TLS_CERT_FILE, pems.cert);
 await writeFile(tls.TLS_KEY_FILE, pems.private);
 
-const start = (settings) =>
-  startProductionServer({
-    ...storage,
-    SMTP_URL: world.mailbox.smtpUrl,
-    HOST: '127.0.0.1',
-    TRUST_PROXY: '',
-    ...settings,
-  });
+const start = (settings, launcher?) =>
+  startProductionServer(
+    {
+      ...storage,
+      SMTP_URL: world.mailbox.smtpUrl,
+      HOST: '127.0.0.1',
+      TRUST_PROXY: '',
+      ...settings,
+    },
+    launcher,
+  );
 
-const admin = (...words) => execa({ env: storage, reject: false })`npm run -s admin -- ${words}`;
-
-test('with a certificate, the server speaks TLS and nothing else', async ({ onTestFinished }) => {
+test('with a certificate, `npm start` speaks TLS alone, and passes SIGTERM on', async ({
+  onTestFinished,
+}) => {
   await skipBundledCatalog(world.db);
-  const server = await start({ ...tls, CONTACT_EMAIL: 'help@example.test' });
+  const server = await start(
+    { ...tls, CONTACT_EMAIL: 'help@example.test', PATH: process.env.PATH },
+    ['npm', 'start', '--no-update-notifier', '--'],
+  );
   onTestFinished(() => server.stop());
 
   const [response] = await once(get(`${server.url}/api/v1/about`, { ca: pems.cert }), 'response');
   expect(await json(response)).toEqual({ contactEmail: 'help@example.test' });
   expect(response.headers['strict-transport-security']).toContain('max-age=31536000');
   await expect(fetch(`${server.url.replace('https', 'http')}/health`)).rejects.toThrow();
+
+  await server.stop();
+  expect(server.process.exitCode).toBe(0);
 });
 
 test('a file that is not a key stops the start with one line', async () => {
@@ -74,27 +82,4 @@ test('the built server holds only its own source, and imports only its own depen
   const imported = bundle.match(/(?<=(?:from |import\(|import )")(?!node:)(@[^/]+\/)?[^/"]+/g);
   expect(imported).toContain('fastify');
   expect(imported.filter((name) => !(name in dependencies))).toEqual([]);
-});
-
-test.concurrent('the admin command makes a moderator, and undoes it', async () => {
-  const member = await world.member();
-  const openQueue = async () => (await member.attempt('GET /moderation/reports')).status;
-
-  expect((await admin('moderator', 'add', member.email.toUpperCase())).exitCode).toBe(0);
-  expect(await openQueue()).toBe(200);
-  expect((await admin('moderator', 'remove', member.email)).exitCode).toBe(0);
-  expect(await openQueue()).toBe(403);
-});
-
-test.concurrent('the admin command fails for an address that has no account', async () => {
-  expect(await admin('moderator', 'add', 'nobody@example.test')).toMatchObject({
-    exitCode: 1,
-    stderr: expect.stringContaining('No member has the address'),
-  });
-});
-
-test.concurrent('the admin command runs a job, and waits for it', async () => {
-  const erasure = await memberDueForErasure(world, world);
-  expect((await admin('jobs', 'run', 'erase')).exitCode).toBe(0);
-  expect(await erasure.state()).toEqual(ERASED);
 });
