@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createSecureContext } from 'node:tls';
 import { connect } from './db/database';
 import { closeGently } from './http/closing';
+import { CAPACITY } from './http/load';
 import { RATE_LIMITS } from './http/rate-limits';
 import { startJobs } from './jobs/runner';
 import { smtpMailer } from './mail/mailer';
@@ -45,7 +46,9 @@ runProgram(async () => {
   );
   // The listeners stay, since a process manager and npm may each pass the signal on.
   const signalled = new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
-  await server.listen({ host: settings.HOST, port: settings.PORT }).catch(blame('HOST', 'PORT'));
+  await server
+    .listen({ host: settings.HOST, port: settings.PORT, backlog: CAPACITY.waitingConnections })
+    .catch(blame('HOST', 'PORT'));
   const jobs = startJobs(storage);
 
   await signalled;

@@ -9,6 +9,7 @@ export const SMALL_BODY_BYTES = 64 * 2 ** 10;
 
 /** What one server takes on at once. */
 export const CAPACITY = {
+  waitingConnections: 4096,
   waitingStatements: 400,
   largeBodyBytes: 128 * 2 ** 20,
   largeBodyBytesPerMember: LIMITS.importBytes + LIMITS.avatarBytes,
