@@ -1,4 +1,4 @@
-import { LIMITS } from '@taste-archive/contract';
+import { LIMITS, type WorkType } from '@taste-archive/contract';
 import { sameNameKey } from '../../text/normalise';
 import { termsOf, type Kind } from './terms';
 import { clip, compoundsOf, isFiller, syllableSuffixes, withoutArticle, wordsOf } from './words';
@@ -9,6 +9,8 @@ export interface Entry {
   /** The main name comes first. */
   names: string[];
   about: string;
+  type?: WorkType;
+  genres?: string[];
   popularity: number;
   fromCatalog: boolean;
 }
@@ -28,6 +30,22 @@ export interface NameRow {
 /** Nobody shortens the title of a work that is less known than this. */
 const ABBREVIATED_FROM_POPULARITY = 50;
 
+const GENRE_NICKNAMES = new Map([
+  ['animation', 'animated anime'],
+  ['hip hop', 'hiphop rap'],
+  ['r&b', 'rnb'],
+  ['science fiction', 'sci-fi'],
+  ['young adult', 'ya'],
+]);
+
+/** These rank the works that the rest of "dune movie" finds. As terms they would find too many. */
+const TYPE_WORDS: Record<WorkType, string[]> = {
+  film: ['film', 'movie'],
+  series: ['series', 'show', 'tv'],
+  music: ['album'],
+  book: ['book', 'novel'],
+};
+
 /** The words of a name without their spaces. A name of symbols alone is its symbols. */
 export const keyOf = (words: string[], text = ''): string =>
   clip(words.join('') || sameNameKey(text), LIMITS.workTitle);
@@ -42,8 +60,9 @@ function initialsOf(name: string): string[] {
 
 /** The rows that index an entry, and the words that a typo may be corrected to. */
 export function describe(kind: Kind, entry: Entry): { rows: NameRow[]; words: string[] } {
-  const { id, popularity } = entry;
-  const aboutText = clip(entry.about, LIMITS.listCriterion);
+  const { id, popularity, type, genres = [] } = entry;
+  const nicknames = genres.flatMap((genre) => GENRE_NICKNAMES.get(genre) ?? []);
+  const aboutText = [clip(entry.about, LIMITS.listCriterion), ...genres, ...nicknames].join(' ');
   const about = [...new Set([...wordsOf(aboutText), ...compoundsOf(aboutText)])];
   const rows = new Map<string, NameRow>();
   const spelt = [...about];
@@ -66,7 +85,7 @@ export function describe(kind: Kind, entry: Entry): { rows: NameRow[]; words: st
       key,
       name,
       shorthand: shorthand.join(' '),
-      about: about.join(' '),
+      about: about.concat(type ? TYPE_WORDS[type] : []).join(' '),
       terms: termsOf(
         kind,
         popularity,

@@ -11,8 +11,10 @@ const BATCH_SIZE = 5000;
 const ENTRIES: Record<Kind, Sql> = {
   work: sql`
     SELECT id, array_remove(ARRAY[title, original_title], NULL) || alt_titles AS names,
-      concat_ws(' ', abs(release_year), creator, array_to_string(genres, ' ')) AS about,
-      popularity, source = 'bundled' AS "fromCatalog"
+      type, genres, popularity, source = 'bundled' AS "fromCatalog",
+      concat_ws(' ', abs(release_year), creator, (
+        SELECT string_agg((SELECT array_to_string(alt_names, ' ') FROM artists WHERE id = artist_id), ' ')
+        FROM credits WHERE work_id = wanted AND role <> 'cast')) AS about
     FROM works WHERE id = wanted`,
   artist: sql`
     SELECT id, name || alt_names AS names, '' AS about, source = 'bundled' AS "fromCatalog", (

@@ -16,9 +16,10 @@ const POINTS = {
   articleSkipped: -12,
   respaced: -20,
   otherName: -8,
-  otherNumeral: -10,
+  otherForm: -10,
   slip: -50,
-  wordMissing: -60,
+  /** Times one and the share of the query that the word is. */
+  wordMissing: -50,
 };
 /** A whole name that had to be corrected is no longer sure to be the one. */
 const TRUST_IN_CORRECTION = 0.25;
@@ -80,19 +81,21 @@ function matchWithFacts(typed: string[], name: Name): number {
 
 /** The query's words are in the name or its facts, in any order. */
 function matchWords(typed: string[], name: Name, mayLack: number): number {
-  let [named, facts, missing] = [0, 0, 0];
+  let [named, facts] = [0, 0];
+  const missing = [];
   for (const [at, word] of typed.entries()) {
     const isLast = at === typed.length - 1;
     if (names(name, word, isLast)) named += word.length;
     else if (holds(name.about, word, isLast)) facts++;
-    else if (!isFiller(word)) missing++;
+    else if (!isFiller(word)) missing.push(word);
   }
-  if (missing > mayLack || !(named + facts)) return NO_MATCH;
+  if (missing.length > mayLack || !(named + facts)) return NO_MATCH;
+  const key = typed.join('');
   return (
     POINTS.words +
     POINTS.coverage * Math.min(named / name.key.length, 1) +
-    (name.key.includes(typed.join('')) ? POINTS.inOrder : 0) +
-    POINTS.wordMissing * missing
+    (name.key.includes(key) ? POINTS.inOrder : 0) +
+    POINTS.wordMissing * (missing.length + missing.join('').length / key.length)
   );
 }
 
@@ -109,10 +112,10 @@ function matchCorrected(query: Query, name: Name): number {
   let cost = 0;
   const reworded = query.words.map((word) => {
     if (has(word)) return word;
-    const numeral = formsOf(word).find(has);
+    const form = formsOf(word).find(has);
     const correction = query.corrections.get(word)?.find(has);
-    if (numeral ?? correction) cost += numeral ? POINTS.otherNumeral : POINTS.slip;
-    return numeral ?? correction ?? word;
+    if (form ?? correction) cost += form ? POINTS.otherForm : POINTS.slip;
+    return form ?? correction ?? word;
   });
   if (!cost) return NO_MATCH;
   const points = match(reworded, name, query);

@@ -9,7 +9,7 @@ const FILLERS = new Set('the a an of and in to by'.split(' '));
 /** Where a syllable starts, in the scripts that join words without spaces. */
 const SYLLABLE = /[\u1100-\u1112][\u1161-\u1175]|[\p{sc=Han}\p{sc=Hiragana}\p{sc=Thai}]/gu;
 
-const NUMERALS = [
+const SAME_WORDS = [
   '1 i one',
   '2 ii two',
   '3 iii three',
@@ -23,6 +23,12 @@ const NUMERALS = [
   '11 xi eleven',
   '12 xii twelve',
   '13 xiii thirteen',
+  'dr doctor',
+  'mr mister',
+  'pt part',
+  'st saint',
+  'vol volume',
+  'vs versus',
 ].map((forms) => forms.split(' '));
 
 export const clip = (text: string, length: number): string =>
@@ -33,10 +39,10 @@ export const split = (words: string): string[] => (words ? words.split(' ') : []
 export const wordsOf = (text: string): string[] =>
   split(normalise(text)).map((word) => clip(word, WORD_LENGTH));
 
-/** The words that punctuation splits, each as one: "spiderman", "shield". */
+/** The words that punctuation splits, each as one: "spiderman", "jrr". */
 export const compoundsOf = (text: string): string[] =>
   text
-    .split(/\s/)
+    .split(/(?<!\.)\s|\s(?!\p{L}\.)/u)
     .filter((token) => /.[\p{P}\p{S}]./u.test(token))
     .map(wordsOf)
     .filter((parts) => parts.length > 1)
@@ -54,6 +60,6 @@ export const isUnspaced = (word: string): boolean => word.search(SYLLABLE) >= 0;
 export const syllableSuffixes = (key: string): string[] =>
   Array.from(key.matchAll(SYLLABLE), ({ index }) => clip(key.slice(index), WORD_LENGTH));
 
-/** The word itself, and for a number its other forms. */
+/** The word itself, and the other ways to write it. */
 export const formsOf = (word: string): string[] =>
-  NUMERALS.find((forms) => forms.includes(word)) ?? [word];
+  SAME_WORDS.find((forms) => forms.includes(word)) ?? [word];
