@@ -1,4 +1,4 @@
-import { LIMITS, type WorkType } from '@taste-archive/contract';
+import { GENRES, LIMITS, type WorkType } from '@taste-archive/contract';
 import { sameNameKey } from '../../text/normalise';
 import { termsOf, type Kind } from './terms';
 import { clip, compoundsOf, isFiller, syllableSuffixes, withoutArticle, wordsOf } from './words';
@@ -30,13 +30,20 @@ export interface NameRow {
 /** Nobody shortens the title of a work that is less known than this. */
 const ABBREVIATED_FROM_POPULARITY = 50;
 
-const GENRE_NICKNAMES = new Map([
-  ['animation', 'animated anime'],
-  ['hip hop', 'hiphop rap'],
-  ['r&b', 'rnb'],
-  ['science fiction', 'sci-fi'],
-  ['young adult', 'ya'],
-]);
+const GENRE_NICKNAMES: Record<string, string> = {
+  animation: 'animated anime',
+  'hip hop': 'hiphop rap',
+  'r&b': 'rnb',
+  'science fiction': 'sci-fi',
+  'young adult': 'ya',
+};
+
+const factWords = (text: string): string[] => wordsOf(text).concat(compoundsOf(text));
+
+const GENRE_WORDS = new Map(
+  GENRES.map((genre) => [genre, factWords(`${genre} ${GENRE_NICKNAMES[genre] ?? ''}`)]),
+);
+const genreWords = (genre: string): string[] => GENRE_WORDS.get(genre) ?? factWords(genre);
 
 /** These rank the works that the rest of "dune movie" finds. As terms they would find too many. */
 const TYPE_WORDS: Record<WorkType, string[]> = {
@@ -61,9 +68,9 @@ function initialsOf(name: string): string[] {
 /** The rows that index an entry, and the words that a typo may be corrected to. */
 export function describe(kind: Kind, entry: Entry): { rows: NameRow[]; words: string[] } {
   const { id, popularity, type, genres = [] } = entry;
-  const nicknames = genres.flatMap((genre) => GENRE_NICKNAMES.get(genre) ?? []);
-  const aboutText = [clip(entry.about, LIMITS.listCriterion), ...genres, ...nicknames].join(' ');
-  const about = [...new Set([...wordsOf(aboutText), ...compoundsOf(aboutText)])];
+  const about = factWords(clip(entry.about, LIMITS.listCriterion)).concat(
+    ...genres.map(genreWords),
+  );
   const rows = new Map<string, NameRow>();
   const spelt = [...about];
 
@@ -77,7 +84,7 @@ export function describe(kind: Kind, entry: Entry): { rows: NameRow[]; words: st
     const compounds = compoundsOf(text);
     const initials = kind === 'work' && popularity >= ABBREVIATED_FROM_POPULARITY;
     const shorthand = [...compounds, ...(initials ? initialsOf(text) : [])];
-    const findable = [...words, ...shorthand, ...about, ...syllableSuffixes(key)];
+    const findable = words.concat(shorthand, about, syllableSuffixes(key));
     const row = {
       id,
       popularity,

@@ -5,7 +5,7 @@ import { describe, type Entry } from './entries';
 import { learnWords } from './spelling';
 import { KINDS, type Kind } from './terms';
 
-const BATCH_SIZE = 5000;
+const BATCH_SIZE = 1000;
 
 /** Each selects the Entry whose id is `wanted`. */
 const ENTRIES: Record<Kind, Sql> = {
@@ -54,18 +54,19 @@ async function indexBatch(tx: Queries, kind: Kind, ids: readonly string[]): Prom
   if (kind === 'work') {
     await tx.run(sql`
       INSERT INTO search_genres (work_id, popularity, type, genre)
-      ${each(sql`SELECT DISTINCT id, popularity, type, unnest(genres) FROM works WHERE id = wanted`)}`);
+      ${each(sql`SELECT id, popularity, type, unnest(genres) FROM works WHERE id = wanted`)}`);
   }
-  // New terms wait in an unsorted list, which every search would have to read through.
-  await tx.run(sql`
-    SELECT gin_clean_pending_list('search_names_by_term'),
-      gin_clean_pending_list('search_words_by_deletion')`);
 }
 
 const indexer =
   (kind: Kind) =>
   async (tx: Queries, ids: readonly string[]): Promise<void> => {
+    if (!ids.length) return;
     for (const batch of chunk(uniq(ids), BATCH_SIZE)) await indexBatch(tx, kind, batch);
+    // New terms wait in an unsorted list, which every search would have to read through.
+    await tx.run(sql`
+      SELECT gin_clean_pending_list('search_names_by_term'),
+        gin_clean_pending_list('search_words_by_deletion')`);
   };
 
 // Call these in the transaction that saved the rows. Deleting, hiding, merging and publishing need

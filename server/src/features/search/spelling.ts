@@ -19,15 +19,18 @@ export async function learnWords(
   tx: Queries,
   uses: { ownerId: string | null; words: string[] }[],
 ): Promise<void> {
-  const owned = uses.map(({ ownerId, words }) => ({
-    owner: ownerId,
-    words: words.filter(isSpelt),
-  }));
+  const byOwner = new Map<string | null, Set<string>>();
+  for (const { ownerId, words } of uses) {
+    const known = byOwner.get(ownerId) ?? new Set();
+    for (const word of words) known.add(word);
+    byOwner.set(ownerId, known);
+  }
+  const rows = [...byOwner].flatMap(([owner, words]) =>
+    [...words].filter(isSpelt).map((word) => ({ owner, word })),
+  );
   await tx.run(sql`
     INSERT INTO search_words (owner_id, word)
-    SELECT * FROM (
-      SELECT DISTINCT owner, unnest(words) COLLATE "C" AS word
-      FROM json_to_recordset(${JSON.stringify(owned)}) AS given (owner uuid, words text[])) used
+    SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS used (owner uuid, word text)
     WHERE (SELECT true FROM search_words WHERE word = used.word AND owner_id IS NULL) IS NULL
     ON CONFLICT DO NOTHING`);
 }

@@ -9,6 +9,9 @@ const FILLERS = new Set('the a an of and in to by'.split(' '));
 /** Where a syllable starts, in the scripts that join words without spaces. */
 const SYLLABLE = /[\u1100-\u1112][\u1161-\u1175]|[\p{sc=Han}\p{sc=Hiragana}\p{sc=Thai}]/gu;
 
+/** Initials, or a word with punctuation inside it. */
+const PUNCTUATED = /(?<!\S)((\S\. ?){2,}|\S+[-‐–.·/*_]\S+)/g;
+
 const SAME_WORDS = [
   '1 i one',
   '2 ii two',
@@ -41,9 +44,7 @@ export const wordsOf = (text: string): string[] =>
 
 /** The words that punctuation splits, each as one: "spiderman", "jrr". */
 export const compoundsOf = (text: string): string[] =>
-  text
-    .split(/(?<!\.)\s|\s(?!\p{L}\.)/u)
-    .filter((token) => /.[\p{P}\p{S}]./u.test(token))
+  (text.match(PUNCTUATED) ?? [])
     .map(wordsOf)
     .filter((parts) => parts.length > 1)
     .map((parts) => clip(parts.join(''), WORD_LENGTH));
@@ -58,7 +59,9 @@ export const isUnspaced = (word: string): boolean => word.search(SYLLABLE) >= 0;
 
 /** Any part of a Korean, Japanese or Chinese name is the start of one of these. */
 export const syllableSuffixes = (key: string): string[] =>
-  Array.from(key.matchAll(SYLLABLE), ({ index }) => clip(key.slice(index), WORD_LENGTH));
+  isUnspaced(key)
+    ? Array.from(key.matchAll(SYLLABLE), ({ index }) => clip(key.slice(index), WORD_LENGTH))
+    : [];
 
 /** The word itself, and the other ways to write it. */
 export const formsOf = (word: string): string[] =>
