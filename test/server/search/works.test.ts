@@ -10,6 +10,7 @@ const titles = async (q, filters?) => (await search(q, filters)).map(({ title })
 const by = (artist) => [{ role: 'director', artist }];
 
 const FELLOWSHIP = 'The Lord of the Rings: The Fellowship of the Ring';
+await world.load([{ type: 'artist', name: 'Bong Joon-ho', altNames: ['봉준호'] }]);
 await world.worksFrom([
   ...['It', 'Us', 'Up', 'The Who', '÷'].map((title) => ({ title })),
   ...["It's a Wonderful Life", 'The Usual Suspects', 'Up in the Air', 'The Whole Nine Yards'].map(
@@ -17,6 +18,9 @@ await world.worksFrom([
   ),
   { title: 'Amélie', originalTitle: "Le Fabuleux Destin d'Amélie Poulain", popularity: 80 },
   { title: 'Æon Flux' },
+  { title: 'X&Y' },
+  { title: '×', credits: by('Ed Sheeran') },
+  { title: 'Autumn Variations', credits: by('Ed Sheeran'), popularity: 40 },
   { title: 'WALL·E', year: 2008, popularity: 80 },
   { title: "Ocean's Eleven", popularity: 70 },
   { title: 'Pride & Prejudice', popularity: 70 },
@@ -36,7 +40,7 @@ await world.worksFrom([
   { title: 'The Godfather', popularity: 98 },
   { title: 'The Godfather Part II', popularity: 90 },
   { title: 'Godfather', popularity: 5 },
-  { title: FELLOWSHIP, popularity: 90 },
+  { title: FELLOWSHIP, credits: by('J. R. R. Tolkien'), popularity: 90 },
   { title: 'Fellowship Hall', popularity: 95 },
   { title: 'Dune', year: 2021, credits: by('Denis Villeneuve'), popularity: 90 },
   { title: 'Dune', year: 1984, credits: by('David Lynch'), popularity: 50 },
@@ -46,7 +50,7 @@ await world.worksFrom([
 
 describe.each([
   ['a title of stop words', { It: 'It', Us: 'Us', Up: 'Up', 'The Who': 'The Who' }],
-  ['a title of symbols', { '÷': '÷' }],
+  ['a title of symbols', { '÷': '÷', '× sheeran': '×' }],
   [
     'a half-typed title',
     { interst: 'Interstellar', 'the sh': 'The Shining', 'spirited a': 'Spirited Away' },
@@ -68,6 +72,7 @@ describe.each([
     'missing punctuation',
     {
       walle: 'WALL·E',
+      xy: 'X&Y',
       'oceans eleven': "Ocean's Eleven",
       'pride and prejudice': 'Pride & Prejudice',
     },
@@ -95,9 +100,15 @@ describe.each([
   ['initials', { lotr: FELLOWSHIP, 'lotr fellowship': FELLOWSHIP, 'lotr fe': FELLOWSHIP }],
   [
     'a creator',
-    { miyazaki: 'Spirited Away', 'bong joonho': 'Parasite', 'spiderman raimi': 'Spider-Man' },
+    {
+      miyazaki: 'Spirited Away',
+      봉준호: 'Parasite',
+      'jrr tolkien': FELLOWSHIP,
+      'bong joonho': 'Parasite',
+      'spiderman raimi': 'Spider-Man',
+    },
   ],
-  ['a genre', { horror: 'The Shining', 'science fic': 'Interstellar' }],
+  ['a genre', { horror: 'The Shining', 'science fic': 'Interstellar', scifi: 'Interstellar' }],
   ['a word too many', { 'interstellar movie': 'Interstellar', 'walle 2009': 'WALL·E' }],
 ])('%s', (_, firstTitles) => {
   test.each(Object.entries(firstTitles))('%s finds %s first', async (q, title) => {
@@ -110,6 +121,7 @@ test('popularity chooses among works of one title, unless the query does', async
   expect(await year('dune')).toBe(2021);
   for (const q of ['dune 1984', 'dune lynch', 'lynch dune', 'dune by david lynch', 'dune lnych'])
     expect(await year(q)).toBe(1984);
+  expect(await year('dune book')).toBe(1965);
   expect(await search('dune', { type: 'book' })).toMatchObject([{ releaseYear: 1965 }]);
   expect(await search('dune', { genre: 'classics' })).toMatchObject([{ releaseYear: 1965 }]);
 });

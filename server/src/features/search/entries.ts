@@ -1,7 +1,15 @@
 import { GENRES, LIMITS, type WorkType } from '@taste-archive/contract';
 import { sameNameKey } from '../../text/normalise';
 import { termsOf, type Kind } from './terms';
-import { clip, compoundsOf, isFiller, syllableSuffixes, withoutArticle, wordsOf } from './words';
+import {
+  clip,
+  compoundsOf,
+  isFiller,
+  syllableSuffixes,
+  withoutAnd,
+  withoutArticle,
+  wordsOf,
+} from './words';
 
 /** Something to be found. */
 export interface Entry {
@@ -102,9 +110,10 @@ export function describe(kind: Kind, entry: Entry): { rows: NameRow[]; words: st
     rows.set(name, row);
     spelt.push(...words, ...compounds);
 
-    const bare = withoutArticle(words);
-    if (bare !== words && !rows.has(bare.join(' '))) {
-      rows.set(bare.join(' '), { ...row, key: keyOf(bare), terms: null });
+    for (const bare of [withoutArticle(words), text.includes('&') ? withoutAnd(words) : words]) {
+      const bareName = bare.join(' ');
+      if (bareName && !rows.has(bareName))
+        rows.set(bareName, { ...row, key: keyOf(bare), terms: null });
     }
   }
   return { rows: [...rows.values()], words: spelt };

@@ -7,20 +7,27 @@ import { KINDS, type Kind } from './terms';
 
 const BATCH_SIZE = 1000;
 
+const OTHER_NAMES_OF_CREATORS = sql`(
+  SELECT string_agg(
+    (SELECT array_to_string(alt_names, ' ') FROM artists WHERE id = artist_id), ' ' ORDER BY position)
+  FROM credits WHERE work_id = wanted AND role <> 'cast')`;
+
+/** Up to 80 for the best-known work, and a point for each of up to 20 known ones. */
+const ARTIST_POPULARITY = sql`(
+  SELECT coalesce(max(popularity), 0) * 0.8 + least(count(*), 20)
+  FROM credits, LATERAL (SELECT popularity FROM works WHERE id = work_id OFFSET 0) work
+  WHERE artist_id = wanted AND popularity > 0)`;
+
 /** Each selects the Entry whose id is `wanted`. */
 const ENTRIES: Record<Kind, Sql> = {
   work: sql`
     SELECT id, array_remove(ARRAY[title, original_title], NULL) || alt_titles AS names,
       type, genres, popularity, source = 'bundled' AS "fromCatalog",
-      concat_ws(' ', abs(release_year), creator, (
-        SELECT string_agg((SELECT array_to_string(alt_names, ' ') FROM artists WHERE id = artist_id), ' ')
-        FROM credits WHERE work_id = wanted AND role <> 'cast')) AS about
+      concat_ws(' ', abs(release_year), creator, left(${OTHER_NAMES_OF_CREATORS}, 100)) AS about
     FROM works WHERE id = wanted`,
   artist: sql`
-    SELECT id, name || alt_names AS names, '' AS about, source = 'bundled' AS "fromCatalog", (
-      SELECT coalesce(max((SELECT popularity FROM works WHERE id = work_id)), 0) * 0.8
-        + least(count(*), 20)
-      FROM credits WHERE artist_id = wanted) AS popularity
+    SELECT id, name || alt_names AS names, '' AS about, source = 'bundled' AS "fromCatalog",
+      ${ARTIST_POPULARITY} AS popularity
     FROM artists WHERE id = wanted`,
   list: sql`
     SELECT id, ARRAY[title] AS names, coalesce(criterion, '') AS about,

@@ -59,7 +59,7 @@ export async function findLists(db: Queries, { q, cursor }: Search): Promise<Pag
   const offset = offsetOf(cursor);
   // A catalog may bring genres from outside the vocabulary.
   const { genres, otherWords } = genresIn(wordsOf(q)) ?? {
-    genres: [q.toLowerCase()],
+    genres: [q, q.toLowerCase()],
     otherWords: [],
   };
   const where = sql`${LISTS.where} AND (SELECT true FROM ${itemsOf(genres)} AND list_id = l.id LIMIT 1)`;

@@ -5,6 +5,8 @@ import { clip, formsOf, isFiller, isUnspaced, wordsOf } from './words';
 export interface Query {
   words: string[];
   key: string;
+  /** What comes before the words, which can be a whole title: "÷ ed sheeran". */
+  symbols: string;
   /** For a typed word, the words that it may be a slip for. */
   corrections: Map<string, string[]>;
   /** A name may lack one of the words, or the half-typed word may hold a slip. */
@@ -27,10 +29,11 @@ const LOOSE_LETTERS = 3;
 
 export function parseQuery(text: string): Query {
   const words = wordsOf(text);
-  return { words, key: keyOf(words, text), corrections: new Map(), loose: false };
+  const symbols = keyOf([], words.length ? text.replace(/[\p{L}\p{N}].*/su, '') : text);
+  return { words, key: keyOf(words, text), symbols, corrections: new Map(), loose: false };
 }
 
-export function lookupFor({ words, key, corrections, loose }: Query): Lookup {
+export function lookupFor({ words, key, symbols, corrections, loose }: Query): Lookup {
   const readings = (word: string): string[] => [...formsOf(word), ...(corrections.get(word) ?? [])];
   const isOpen = (word: string): boolean =>
     isUnspaced(word) || (word === words.at(-1) && word.length >= SHORTEST_WORD_START);
@@ -47,7 +50,7 @@ export function lookupFor({ words, key, corrections, loose }: Query): Lookup {
     readings(word).map((reading) => keyOf(words.with(at, reading))),
   );
   return {
-    wholeKeys: [...new Set([key, ...rewordings])],
+    wholeKeys: [...new Set([key, symbols, ...rewordings])],
     keyStart: loose ? clip(key, Math.max(key.length - LOOSE_LETTERS, SHORTEST_WORD_START)) : key,
     wordGroups: loose ? wanted.map((_, dropped) => wanted.toSpliced(dropped, 1)) : [wanted],
   };

@@ -1,34 +1,37 @@
 import type { Candidate } from './candidates';
 import type { Query } from './query';
 import { oneSlipApart } from './spelling';
-import { formsOf, isFiller, isUnspaced, split, withoutArticle } from './words';
+import { formsOf, isFiller, isUnspaced, split, withoutAnd, withoutArticle } from './words';
 
 /** What each kind of match is worth, in points of popularity. */
 const POINTS = {
   whole: 130,
-  wholeWithoutArticle: 90,
+  wholeBare: 90,
   wholeWithFacts: 70,
   start: 0,
   words: -35,
   /** Times the share of the name that was typed. */
   coverage: 25,
   inOrder: 10,
-  articleSkipped: -12,
+  bare: -12,
   respaced: -20,
   otherName: -8,
   otherForm: -10,
-  slip: -50,
-  /** Times one and the share of the query that the word is. */
+  slip: -65,
+  /** Up to twice this, by the word's share of the query. */
   wordMissing: -50,
 };
-/** A whole name that had to be corrected is no longer sure to be the one. */
-const TRUST_IN_CORRECTION = 0.25;
+/** The share of its points that a whole name keeps when it is less sure to be the one. */
+const TRUST = { correction: 0.4, otherName: 0.85 };
 const NO_MATCH = -Infinity;
+
+const doubt = (points: number, trust: number): number => Math.min(points, points * trust);
 
 interface Name {
   words: string[];
   key: string;
-  bareKey: string;
+  /** Without the article, and without "and". */
+  bareKeys: string[];
   shorthand: string[];
   about: string[];
 }
@@ -48,33 +51,28 @@ function matchFromStart(typed: string[], name: Name): number {
   const spacing = name.words.join(' ').includes(phrase) ? 0 : POINTS.respaced;
   const start = (of: string): number => POINTS.start + (POINTS.coverage * key.length) / of.length;
   if (name.key === key) return POINTS.whole + spacing;
-  if (name.bareKey === key) return POINTS.wholeWithoutArticle + spacing;
+  if (name.bareKeys.includes(key)) return POINTS.wholeBare + spacing;
   if (name.key.startsWith(key)) return start(name.key) + spacing;
-  if (name.bareKey.startsWith(key)) return start(name.bareKey) + spacing + POINTS.articleSkipped;
-  return NO_MATCH;
+  const bareKey = name.bareKeys.find((bare) => bare.startsWith(key));
+  return bareKey ? start(bareKey) + spacing + POINTS.bare : NO_MATCH;
 }
 
 /** The query is the name with its year, creator or genre before or after it. */
 function matchWithFacts(typed: string[], name: Name): number {
-  const isFact = typed.map(
-    (word, at) => isFiller(word) || holds(name.about, word, at === typed.length - 1),
-  );
-  const match = (from: number, to: number): number => {
-    const facts = typed.toSpliced(from, to - from);
-    if (isFact.toSpliced(from, to - from).includes(false) || facts.every(isFiller)) return NO_MATCH;
-    // A few letters begin some fact of almost any work.
-    const points = facts.some(
-      (word) => !isFiller(word) && word.length > 1 && name.about.includes(word),
-    )
-      ? POINTS.wholeWithFacts
-      : POINTS.words + POINTS.coverage;
-    const key = typed.slice(from, to).join('');
-    if (key === name.key) return points;
-    return key === name.bareKey ? points + POINTS.articleSkipped : NO_MATCH;
-  };
+  function matchParts(titleWords: string[], otherWords: string[]): number {
+    const key = titleWords.join('');
+    if (key !== name.key && !name.bareKeys.includes(key)) return NO_MATCH;
+    const facts = otherWords.filter((word) => !isFiller(word));
+    if (!facts.every((word) => holds(name.about, word, word === typed.at(-1)))) return NO_MATCH;
+    // A few letters begin some fact of almost any work, so one fact must be whole.
+    if (!facts.some((word) => word.length > 1 && name.about.includes(word))) return NO_MATCH;
+    return POINTS.wholeWithFacts + (key === name.key ? 0 : POINTS.bare);
+  }
+
   let best = NO_MATCH;
   for (let cut = 1; cut < typed.length; cut++) {
-    best = Math.max(best, match(0, cut), match(cut, typed.length));
+    const [head, tail] = [typed.slice(0, cut), typed.slice(cut)];
+    best = Math.max(best, matchParts(head, tail), matchParts(tail, head));
   }
   return best;
 }
@@ -119,13 +117,13 @@ function matchCorrected(query: Query, name: Name): number {
   });
   if (!cost) return NO_MATCH;
   const points = match(reworded, name, query);
-  return Math.min(points, points * TRUST_IN_CORRECTION) + cost;
+  return doubt(points, TRUST.correction) + cost;
 }
 
 function matchSlippedStart({ key, loose }: Query, name: Name): number {
   const startsNearly = (whole: string): boolean =>
     [-1, 0, 1].some((more) => oneSlipApart(key, whole.slice(0, key.length + more)));
-  return loose && [name.key, name.bareKey].some(startsNearly)
+  return loose && [name.key, ...name.bareKeys].some(startsNearly)
     ? POINTS.start + POINTS.slip
     : NO_MATCH;
 }
@@ -136,14 +134,19 @@ export function score(query: Query, candidate: Candidate): number {
   const name = {
     words,
     key: words.join(''),
-    bareKey: withoutArticle(words).join(''),
+    bareKeys: [withoutArticle(words).join(''), withoutAnd(words).join('')],
     shorthand: split(candidate.shorthand),
     about: split(candidate.about),
   };
+  const usesSymbols = !query.words.length || name.key === query.symbols;
+  const spelt = usesSymbols ? [query.symbols, ...query.words] : query.words;
   const points = Math.max(
-    match(query.words.length ? query.words : [query.key], name, query),
+    match(spelt, name, query),
     matchCorrected(query, name),
     matchSlippedStart(query, name),
   );
-  return points + candidate.popularity + (candidate.is_main ? 0 : POINTS.otherName);
+  return (
+    candidate.popularity +
+    (candidate.is_main ? points : doubt(points, TRUST.otherName) + POINTS.otherName)
+  );
 }

@@ -52,6 +52,9 @@ export const compoundsOf = (text: string): string[] =>
 export const withoutArticle = (words: string[]): string[] =>
   words.length > 1 && ARTICLES.has(words[0] ?? '') ? words.slice(1) : words;
 
+/** For those who take "&" for punctuation: "xy" for "X&Y". */
+export const withoutAnd = (words: string[]): string[] => words.filter((word) => word !== 'and');
+
 /** Too common to find anything by, and often misremembered. */
 export const isFiller = (word: string): boolean => FILLERS.has(word);
 
