@@ -3,14 +3,14 @@ import type { Queries } from '../../db/queries';
 import { raw, sql, type Sql } from '../../db/sql';
 import { artistIdsFor, shelvesFor } from './leads';
 import { traitColumns, type Traits } from './likeness';
-import { KNOWN_WORKS } from './row';
+import { firstNew } from './row';
 import type { Signals } from './signals';
 
-const NEARBY_WORKS = raw('50');
-const MOST_LIKED_WORKS = raw('20');
+const NEARBY_WORKS = raw('30');
+const MOST_LIKED_WORKS = raw('10');
 const WORKS_OF_AN_ARTIST = raw('4');
-/** How far along a shelf or an artist's credits to look for works that are new to the viewer. */
-const DEPTH = raw('200');
+/** How far to look for works that are new to the viewer. */
+const DEPTH = { credits: raw('50'), shelf: raw('200') };
 
 export interface Candidate extends Traits {
   creator: string | null;
@@ -20,8 +20,8 @@ export interface Candidate extends Traits {
   nearest: number | null;
   /** Its likes, as a share of the most liked work's. */
   acclaim: number;
-  /** By the id of each artist that led to it. */
-  roles: Record<string, string>;
+  /** Those of the artists that led to it. */
+  credits: { id: string; role: string }[];
 }
 
 const nearby = ({ works }: Signals, types: WorkType[]): Sql => sql`
@@ -32,52 +32,53 @@ const nearby = ({ works }: Signals, types: WorkType[]): Sql => sql`
       WITH ORDINALITY liked (id, weight, place),
     LATERAL (SELECT * FROM work_neighbours WHERE work_id = liked.id OFFSET 0) n
     WHERE type = ANY (${types})) pairs
-  GROUP BY id`;
+  GROUP BY id ORDER BY nearby DESC, id`;
 
-const byArtists = (signals: Signals, types: WorkType[]): Sql => sql`
-  SELECT credited.* FROM unnest(${artistIdsFor(signals)}::uuid[]) artist, LATERAL (
-    SELECT w.id, artist_id, role
-    FROM (SELECT * FROM credits WHERE artist_id = artist LIMIT ${DEPTH}) c,
+function byArtists(signals: Signals, types: WorkType[]): Sql {
+  const credited = sql`
+    SELECT id, artist_id, role
+    FROM (SELECT * FROM credits WHERE artist_id = artist LIMIT ${DEPTH.credits}) c,
       LATERAL (SELECT id, type, popularity FROM works WHERE id = work_id OFFSET 0) w
-    WHERE work_id NOT IN (TABLE known_works) AND type = ANY (${types})
-    ORDER BY popularity DESC, w.id LIMIT ${WORKS_OF_AN_ARTIST}) credited`;
+    WHERE type = ANY (${types}) ORDER BY popularity DESC, id`;
+  return sql`
+    SELECT credited.* FROM unnest(${artistIdsFor(signals)}::uuid[]) artist,
+      LATERAL ${firstNew(WORKS_OF_AN_ARTIST, credited)} credited`;
+}
 
-const fromShelves = (signals: Signals, types: WorkType[]): Sql => sql`
-  SELECT id FROM json_to_recordset(${JSON.stringify(shelvesFor(signals, types))})
-    shelf (genre text, type text, scripts text[], take integer),
-  LATERAL (
-    SELECT id FROM unnest(scripts) wanted, LATERAL (
-      SELECT * FROM (
-        SELECT id, popularity FROM shelved_works
-        WHERE genre = shelf.genre AND type = shelf.type AND script = wanted
-        ORDER BY popularity DESC, id DESC LIMIT ${DEPTH}) front
-      WHERE id NOT IN (TABLE known_works) LIMIT take) fresh
-    ORDER BY popularity DESC, id DESC LIMIT take) taken`;
+function fromShelves(signals: Signals, types: WorkType[]): Sql {
+  const shelved = sql`
+    SELECT id, popularity FROM shelved_works
+    WHERE genre = shelf.genre AND type = shelf.type AND script = wanted
+    ORDER BY popularity DESC, id DESC LIMIT ${DEPTH.shelf}`;
+  return sql`
+    SELECT id FROM json_to_recordset(${JSON.stringify(shelvesFor(signals, types))})
+      shelf (genre text, type text, scripts text[], take integer),
+    LATERAL (
+      SELECT id FROM unnest(scripts) wanted, LATERAL ${firstNew(sql`take`, shelved)} fresh
+      ORDER BY popularity DESC, id DESC LIMIT take) taken`;
+}
 
-/** A few hundred works that are new to the viewer, from the community and from the catalog. */
+/** About 150 works that are new to the viewer, from the community and from the catalog. */
 export const readCandidates = (
   db: Queries,
   signals: Signals,
   types: WorkType[],
 ): Promise<Candidate[]> =>
   db.all(sql`
-    WITH ${KNOWN_WORKS},
-    most_liked AS MATERIALIZED (
-      SELECT work_id AS id, type, members::real / max(members) OVER () AS acclaim
-      FROM popular_works WHERE chart = 'most liked'),
+    WITH most_liked AS MATERIALIZED (
+      SELECT work_id AS id, members::real / max(members) OVER () AS acclaim
+      FROM popular_works WHERE chart = 'most liked' AND type = ANY (${types})),
     found AS (
-      (SELECT id, nearby, nearest, NULL::uuid AS artist_id, NULL AS role FROM (${nearby(signals, types)}) n
-       WHERE id NOT IN (TABLE known_works) ORDER BY nearby DESC, id LIMIT ${NEARBY_WORKS})
-      UNION ALL
-      (SELECT id, 0, NULL, NULL, NULL FROM most_liked
-       WHERE type = ANY (${types}) AND id NOT IN (TABLE known_works)
-       ORDER BY acclaim DESC, id LIMIT ${MOST_LIKED_WORKS})
+      SELECT id, nearby, nearest, NULL::uuid AS artist_id, NULL AS role
+      FROM ${firstNew(NEARBY_WORKS, nearby(signals, types))} n
+      UNION ALL SELECT id, 0, NULL, NULL, NULL
+      FROM ${firstNew(MOST_LIKED_WORKS, sql`SELECT id FROM most_liked ORDER BY acclaim DESC, id`)} m
       UNION ALL SELECT id, 0, NULL, artist_id, role FROM (${byArtists(signals, types)}) a
       UNION ALL SELECT id, 0, NULL, NULL, NULL FROM (${fromShelves(signals, types)}) s)
-    SELECT work.*, nearby, nearest, coalesce(acclaim, 0) AS acclaim, coalesce(roles, '{}') AS roles
+    SELECT work.*, nearby, nearest, coalesce(acclaim, 0) AS acclaim, coalesce(credits, '[]') AS credits
     FROM (
       SELECT id, max(nearby) AS nearby, max(nearest) AS nearest,
-        json_object_agg(artist_id, role) FILTER (WHERE role IS NOT NULL) AS roles
+        json_agg(json_build_object('id', artist_id, 'role', role)) FILTER (WHERE role IS NOT NULL) AS credits
       FROM found GROUP BY id) once
     LEFT JOIN most_liked USING (id),
     LATERAL (SELECT ${traitColumns}, w.creator FROM listed_works w WHERE w.id = once.id OFFSET 0) work`);

@@ -13,7 +13,7 @@ import { readFittingLists } from './lists';
 import { readSuggestedPeople } from './people';
 import { readCatalogPopular, readPopular } from './popular';
 import { fillUp, readCards, ROW_LENGTH } from './row';
-import { scoreCandidates, trustOf } from './score';
+import { scoreCandidates } from './score';
 import { readSignals } from './signals';
 import { pickVaried } from './variety';
 
@@ -27,7 +27,7 @@ const typesOf = (type: WorkType | undefined): WorkType[] => (type ? [type] : Wor
 async function recommend(db: Queries, type: WorkType | undefined, now: Date): Promise<ForYou> {
   const signals = await readSignals(db, type);
   const candidates = await readCandidates(db, signals, typesOf(type));
-  const picks = pickVaried(scoreCandidates(signals, candidates), trustOf(signals));
+  const picks = pickVaried(scoreCandidates(signals, candidates), signals.trust);
 
   const basis = signals.count < SIGNALS_FOR_TASTE ? 'popular' : 'taste';
   let row = basis === 'taste' ? picks : [];
@@ -39,7 +39,7 @@ async function recommend(db: Queries, type: WorkType | undefined, now: Date): Pr
     basis,
     works: await readCards(db, row),
     lists: await readFittingLists(db, typical),
-    users: await readSuggestedPeople(db, typical, signals.genres),
+    users: await readSuggestedPeople(db, typical, signals),
   };
 }
 

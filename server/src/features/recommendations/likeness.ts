@@ -24,50 +24,27 @@ export const traitColumns = sql`
   (SELECT split_part(birth_place, ', ', -1) FROM artists
    WHERE id = (SELECT artist_id FROM credits WHERE work_id = w.id AND position = 0)) AS country`;
 
-/** Half of all films are dramas, while animation or horror decides whether one watches at all. */
-const TELLING = new Map([
-  ['drama', 0.6],
-  ['comedy', 0.8],
-  ['classics', 0.7],
-  ['pop', 0.7],
-  ['rock', 0.8],
-  ['animation', 1.5],
-  ['children', 1.5],
-  ['documentary', 1.5],
-  ['horror', 1.5],
-  ['literary fiction', 1.2],
-  ['superhero', 1.5],
-  ['young adult', 1.5],
+const ENGLISH_SPEAKING = new Set([
+  'Australia',
+  'Canada',
+  'England',
+  'Ireland',
+  'New Zealand',
+  'Northern Ireland',
+  'Scotland',
+  'United Kingdom',
+  'United States',
+  'Wales',
 ]);
-
-export const isBroad = (genre: string): boolean => (TELLING.get(genre) ?? 1) < 0.8;
-
-/** Each further genre of a work says this much of the one before. */
-const NEXT_GENRE = 0.85;
-
-/** Weights by genre, of length 1. */
-export type GenreVector = Map<string, number>;
-
-export function genreVector(genres: string[]): GenreVector {
-  const weights = genres.map(
-    (genre, place) => [genre, (TELLING.get(genre) ?? 1) * NEXT_GENRE ** place] as const,
-  );
-  const length = Math.hypot(...weights.map(([, weight]) => weight));
-  return new Map(weights.map(([genre, weight]) => [genre, weight / length]));
-}
-
-export function cosine(one: GenreVector, other: GenreVector): number {
-  let sum = 0;
-  for (const [genre, weight] of one) sum += weight * (other.get(genre) ?? 0);
-  return sum;
-}
 
 function sameOrigin(one: Traits, other: Traits): number {
   const sameScript = one.script === other.script;
   if (sameScript && one.script === 'hangul') return 1;
-  if (!one.country || !other.country) return sameScript ? 0.9 : 0.5;
+  if (!one.country || !other.country) return sameScript ? 0.85 : 0.45;
   if (one.country === other.country) return 1;
-  return sameScript ? 0.8 : 0.5;
+  if (ENGLISH_SPEAKING.has(one.country) !== ENGLISH_SPEAKING.has(other.country))
+    return sameScript ? 0.6 : 0.4;
+  return sameScript ? 0.85 : 0.65;
 }
 
 /** 1 for no gap, falling towards `floor`, and halfway there at `halfway`. */

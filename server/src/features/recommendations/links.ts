@@ -1,7 +1,7 @@
 import { maxBy, sumBy } from 'es-toolkit';
 import type { Candidate } from './candidates';
+import type { GenreVector } from './genres';
 import { roleWeight } from './leads';
-import { genreVector } from './likeness';
 import {
   becauseOfArtist,
   becauseOfCredit,
@@ -13,7 +13,7 @@ import {
 import type { LikedWork, Signals } from './signals';
 
 const LIKED_ARTIST = 0.7;
-const SHARED_CREDIT = 0.6;
+const SHARED_CREDIT = 0.5;
 const FAVOURITE_GENRE = 0.4;
 const ACCLAIM = 0.03;
 
@@ -29,7 +29,8 @@ export interface Link {
 /** A candidate beside the member's liked works. */
 export interface Compared {
   work: Candidate;
-  likenesses: { liked: LikedWork; likeness: number }[];
+  vector: GenreVector;
+  likenesses: { liked: LikedWork; scene: number; likeness: number }[];
   /** The weighted mean of the likenesses. */
   fit: number;
 }
@@ -38,18 +39,20 @@ type Linker = (signals: Signals, compared: Compared) => Link | undefined;
 
 const byLikeness: Linker = (_, { work, likenesses, fit }) => {
   const closest = maxBy(likenesses, ({ likeness }) => likeness);
+  // One war film among a member's art-house likes is no call for every war film.
+  const atHome = sumBy(likenesses, ({ liked, scene }) => liked.weight * scene);
   return (
     closest && {
       kind: 'work',
       signal: closest.liked.id,
-      strength: (closest.likeness ** 2 + fit) / 2,
+      strength: closest.likeness ** 2 * atHome + fit / 2,
       reasons: () => becauseOfWork(closest.liked, work),
     }
   );
 };
 
 const byLikedArtist: Linker = ({ artists }, { work }) => {
-  const artist = artists.find(({ id }) => work.roles[id]);
+  const artist = artists.find(({ id }) => work.credits.some((credit) => credit.id === id));
   return (
     artist && {
       kind: 'artist',
@@ -61,29 +64,27 @@ const byLikedArtist: Linker = ({ artists }, { work }) => {
 };
 
 const bySharedCredit: Linker = (_, { work, likenesses }) => {
-  const links: Link[] = [];
-  for (const { liked, likeness } of likenesses) {
-    for (const { id, name, role: likedRole } of liked.credits) {
-      const role = work.roles[id];
-      if (!role) continue;
+  const links = work.credits.flatMap(({ id, role }) =>
+    likenesses.flatMap(({ liked, likeness }): Link | [] => {
+      const shared = liked.credits.find((credit) => credit.id === id);
+      if (!shared) return [];
       const strength =
-        SHARED_CREDIT * Math.min(roleWeight(role), roleWeight(likedRole)) * (0.5 + likeness);
-      links.push({
+        SHARED_CREDIT * Math.min(roleWeight(role), roleWeight(shared.role)) * (0.5 + likeness);
+      return {
         kind: 'artist',
         signal: id,
         strength,
-        reasons: () => becauseOfCredit(name, role),
-      });
-    }
-  }
+        reasons: () => becauseOfCredit(shared.name, role),
+      };
+    }),
+  );
   return maxBy(links, ({ strength }) => strength);
 };
 
 /** Genres picked on the first day give way to what the member has liked since. */
-const byFavouriteGenre: Linker = ({ genres, works }, { work }) => {
+const byFavouriteGenre: Linker = ({ genres, works }, { work, vector }) => {
   const shared = work.genres.filter((genre) => genres.includes(genre));
   if (!shared[0]) return undefined;
-  const vector = genreVector(work.genres);
   const share = sumBy(shared, (genre) => (vector.get(genre) ?? 0) ** 2);
   return {
     kind: 'genre',

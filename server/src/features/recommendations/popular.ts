@@ -4,10 +4,10 @@ import type { Queries } from '../../db/queries';
 import { raw, sql, type Sql } from '../../db/sql';
 import type { Traits } from './likeness';
 import { fromCatalog, POPULAR_THIS_WEEK } from './reasons';
-import { fillUp, KNOWN_WORKS, ROW_LENGTH, type Offer } from './row';
+import { fillUp, firstNew, isNew, ROW_LENGTH, type Offer } from './row';
 
 /** A week with up to this many records is counted on request. The job counts a busier one. */
-export const QUIET_WEEK = raw('2000');
+export const QUIET_WEEK = raw('1000');
 
 const ROW = raw(String(ROW_LENGTH));
 
@@ -25,10 +25,8 @@ export function recordsOfWeek(now: Date, limit: Sql): Sql {
 /** In mixed types. It needs nothing from the job, so it stands in when other queries fail. */
 export async function readCatalogPopular(db: Queries, types: WorkType[]): Promise<Offer[]> {
   const works = await db.all<Pick<Traits, 'id' | 'type' | 'popularity'>>(sql`
-    WITH ${KNOWN_WORKS}
     SELECT w.* FROM unnest(${types}::text[]) wanted, LATERAL (
-      SELECT id, type, popularity FROM listed_works
-      WHERE type = wanted AND id NOT IN (TABLE known_works)
+      SELECT id, type, popularity FROM listed_works w WHERE type = wanted AND ${isNew(sql`w.id`)}
       ORDER BY popularity DESC, id DESC LIMIT ${ROW}) w
     ORDER BY popularity - row_number() OVER (PARTITION BY type ORDER BY popularity DESC, id DESC) DESC, id
     LIMIT ${ROW}`);
@@ -36,17 +34,18 @@ export async function readCatalogPopular(db: Queries, types: WorkType[]): Promis
 }
 
 export async function readPopular(db: Queries, types: WorkType[], now: Date): Promise<Offer[]> {
-  const week = await db.all<Offer>(sql`
-    WITH ${KNOWN_WORKS},
-    charted AS (SELECT work_id, members FROM popular_works WHERE chart = 'this week'),
+  const mostRecorded = sql`
+    WITH charted AS (SELECT work_id, members FROM popular_works WHERE chart = 'this week'),
     counted AS (
       TABLE charted
       UNION ALL
       SELECT work_id, count(DISTINCT member_id) FROM ${recordsOfWeek(now, QUIET_WEEK)} records
       WHERE NOT EXISTS (TABLE charted) GROUP BY work_id)
-    SELECT id, ${POPULAR_THIS_WEEK}::text AS reason
+    SELECT id
     FROM counted, LATERAL (SELECT id, type, popularity FROM listed_works WHERE id = work_id OFFSET 0) w
-    WHERE type = ANY (${types}) AND work_id NOT IN (TABLE known_works)
-    ORDER BY members DESC, popularity DESC, id DESC LIMIT ${ROW}`);
+    WHERE type = ANY (${types}) ORDER BY members DESC, popularity DESC, id DESC`;
+  const week = await db.all<Offer>(
+    sql`SELECT id, ${POPULAR_THIS_WEEK}::text AS reason FROM ${firstNew(ROW, mostRecorded)} week`,
+  );
   return week.length < ROW_LENGTH ? fillUp(week, await readCatalogPopular(db, types)) : week;
 }

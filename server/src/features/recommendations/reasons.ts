@@ -1,5 +1,6 @@
 import { genreLabel, type WorkType } from '@taste-archive/contract';
-import { isBroad, type Traits } from './likeness';
+import { isBroad } from './genres';
+import type { Traits } from './likeness';
 import type { LikedWork } from './signals';
 
 const NOUNS: Record<WorkType, string> = {

@@ -1,7 +1,7 @@
 import type { Recommendation } from '@taste-archive/contract';
 import { workById } from '../../cards/work';
 import type { Queries } from '../../db/queries';
-import { sql } from '../../db/sql';
+import { sql, type Sql } from '../../db/sql';
 import { VIEWER } from '../../db/visibility';
 
 export const ROW_LENGTH = 20;
@@ -11,11 +11,18 @@ export interface Offer {
   reason: string;
 }
 
-/** A common table expression: the works that the viewer has posted about, archived or dismissed. */
-export const KNOWN_WORKS = sql`known_works AS MATERIALIZED (
-  SELECT work_id FROM posts WHERE author_id = ${VIEWER}
-  UNION ALL SELECT target_id FROM archive_entries WHERE user_id = ${VIEWER}
-  UNION ALL SELECT work_id FROM dismissals)`;
+/**
+ * Whether the viewer has neither posted about, archived nor dismissed a work. It is asked work by
+ * work, so that a long history costs no more than a short one.
+ */
+export const isNew = (workId: Sql): Sql => sql`NOT EXISTS (
+  SELECT FROM posts WHERE author_id = ${VIEWER} AND work_id = ${workId}
+  UNION ALL SELECT FROM archive_entries WHERE user_id = ${VIEWER} AND target_id = ${workId}
+  UNION ALL SELECT FROM dismissals WHERE work_id = ${workId})`;
+
+/** The first rows of `ordered` whose `id` is new to the viewer. No later row is asked about. */
+export const firstNew = (count: Sql, ordered: Sql): Sql =>
+  sql`(SELECT * FROM (${ordered} OFFSET 0) ordered WHERE ${isNew(sql`ordered.id`)} LIMIT ${count})`;
 
 export const fillUp = (row: Offer[], more: Offer[]): Offer[] =>
   [...row, ...more.filter(({ id }) => !row.some((offer) => offer.id === id))].slice(0, ROW_LENGTH);

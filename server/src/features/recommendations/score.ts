@@ -1,42 +1,35 @@
 import { maxBy, sumBy } from 'es-toolkit';
 import type { Candidate } from './candidates';
-import { cosine, genreVector, sameScene } from './likeness';
+import { cosine, genreVector } from './genres';
+import { sameScene } from './likeness';
 import { CATALOG_LINKERS, COMMUNITY_LINKERS, type Link } from './links';
 import type { Signals } from './signals';
 
-/** With this many members behind a liked work, the community gets half of the most trust. */
-const MEMBERS_FOR_HALF_TRUST = 8;
-const MOST_TRUST = 0.9;
 /** A larger community gives larger sums. Past this one they are scaled back. */
 const STRONG_NEARBY = 0.2;
 
 export interface Scored {
   work: Candidate;
   score: number;
-  /** The one that gave most. */
+  /** The one that gives its reason. */
   link: Link;
 }
 
-/** How far to go by the community's records, against the catalog's facts. */
-export const trustOf = ({ works }: Signals): number =>
-  MOST_TRUST *
-  sumBy(works, ({ weight, members }) => (weight * members) / (members + MEMBERS_FOR_HALF_TRUST));
-
 export function scoreCandidates(signals: Signals, candidates: Candidate[]): Scored[] {
-  const trust = trustOf(signals);
+  const { trust } = signals;
   const mostNearby = Math.max(STRONG_NEARBY, ...candidates.map(({ nearby }) => nearby));
-  const likedVectors = signals.works.map((liked) => ({ liked, vector: genreVector(liked.genres) }));
+  const likedVectors = signals.works.map((liked) => [liked, genreVector(liked.genres)] as const);
 
   return candidates.flatMap((work) => {
-    const genres = genreVector(work.genres);
-    const likenesses = likedVectors.map(({ liked, vector }) => ({
-      liked,
-      likeness: cosine(vector, genres) * sameScene(liked, work),
-    }));
+    const vector = genreVector(work.genres);
+    const likenesses = likedVectors.map(([liked, likedVector]) => {
+      const scene = sameScene(liked, work);
+      return { liked, scene, likeness: scene * cosine(likedVector, vector) };
+    });
     const fit = sumBy(likenesses, ({ liked, likeness }) => liked.weight * likeness);
     const weigh = (linkers: typeof CATALOG_LINKERS, factor: number): Link[] =>
       linkers.flatMap((linker) => {
-        const link = linker(signals, { work, likenesses, fit });
+        const link = linker(signals, { work, vector, likenesses, fit });
         return link && link.strength * factor > 0
           ? { ...link, strength: link.strength * factor }
           : [];
@@ -46,8 +39,8 @@ export function scoreCandidates(signals: Signals, candidates: Candidate[]): Scor
       ...weigh(CATALOG_LINKERS, (1 - trust) * renown),
       ...weigh(COMMUNITY_LINKERS, (trust * (1 + fit)) / mostNearby),
     ];
-    const strengthOf = ({ strength }: Link): number => strength;
-    const link = maxBy(links, strengthOf);
-    return link ? { work, score: sumBy(links, strengthOf), link } : [];
+    // A known name explains more than a likeness does.
+    const link = maxBy(links, ({ kind, strength }) => (kind === 'artist' ? 2 : 1) * strength);
+    return link ? { work, score: sumBy(links, ({ strength }) => strength), link } : [];
   });
 }

@@ -1,16 +1,20 @@
 import type { WorkType } from '@taste-archive/contract';
+import { sumBy } from 'es-toolkit';
 import type { Queries } from '../../db/queries';
 import { raw, sql } from '../../db/sql';
 import { VIEWER } from '../../db/visibility';
 import { traitColumns, type Traits } from './likeness';
 
-const LIKES_READ = raw('200');
+const LIKES_READ = raw('100');
 const LATEST_LIKES = raw('20');
 /** So that a month of films does not make the row forget a member's music. */
 const LATEST_OF_EACH_TYPE = raw('3');
-const LATEST_ARTISTS = raw('12');
+const LATEST_ARTISTS = raw('6');
 const LEADING_CREDITS = raw('4');
 const RECENCY_EXPONENT = -0.75;
+const MOST_TRUST = 0.9;
+/** With this many members behind each liked work, the community gets half of the most trust. */
+const MEMBERS_FOR_HALF_TRUST = 8;
 
 export interface Named {
   id: string;
@@ -31,6 +35,8 @@ export interface Signals {
   works: LikedWork[];
   artists: Named[];
   genres: string[];
+  /** From 0 to 1: how far to go by the community's records, against the catalog's facts. */
+  trust: number;
 }
 
 const likes = sql`
@@ -45,7 +51,7 @@ const likes = sql`
 
 /** What the viewer likes now, private records included. Likes of `type` count as the latest. */
 export async function readSignals(db: Queries, type: WorkType | undefined): Promise<Signals> {
-  const signals = await db.one<Signals>(sql`
+  const signals = await db.one<Omit<Signals, 'trust'>>(sql`
     WITH liked AS MATERIALIZED (${likes}),
     ranked AS (
       SELECT work_id,
@@ -75,9 +81,14 @@ export async function readSignals(db: Queries, type: WorkType | undefined): Prom
 
   const recency = (index: number): number => (index + 1) ** RECENCY_EXPONENT;
   const total = signals.works.reduce((sum, _, index) => sum + recency(index), 0);
+  const works = signals.works.map((work, index) => ({ ...work, weight: recency(index) / total }));
   return {
     ...signals,
     count: signals.count + signals.artists.length + signals.genres.length,
-    works: signals.works.map((work, index) => ({ ...work, weight: recency(index) / total })),
+    works,
+    trust: sumBy(
+      works,
+      ({ weight, members }) => (weight * MOST_TRUST * members) / (members + MEMBERS_FOR_HALF_TRUST),
+    ),
   };
 }

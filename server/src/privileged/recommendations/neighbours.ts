@@ -7,7 +7,7 @@ const BACKWARDS = raw('0.25');
 /** One member's history alone never shows through in another's row. */
 export const FEWEST_MEMBERS = raw('2');
 /** A work's latest records tell enough, which bounds the cost of a much-recorded one. */
-const SAMPLE = raw('500');
+const SAMPLE = raw('300');
 const KEPT = raw('100');
 const KEPT_OF_EACH_TYPE = raw('15');
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { sql } from '../../server/src/db/sql';
+import { sql } from '../../../server/src/db/sql';
 import { dismiss, forYou, offeredIds, reasonFor, undismiss, UNUSED_GENRES } from './for-you';
-import { ids, openWorld, refusal } from './world';
+import { ids, openWorld, refusal } from '../world';
 
 const world = await openWorld();
 const fan = (...genres) => world.member({ favouriteGenres: [...genres, ...UNUSED_GENRES] });
