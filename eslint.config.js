@@ -75,6 +75,12 @@ export default defineConfig(
     },
   },
   {
+    // Playwright reads a fixture's needs from its pattern, even an empty one.
+    files: ['test/e2e/**'],
+    rules: { 'no-empty-pattern': 'off' },
+  },
+  { files: ['test/app/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
     files: [...SOURCE, 'dev/**/*.ts'],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: {

@@ -1,0 +1,31 @@
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join, sep } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { buildSync } from 'esbuild';
+
+// Adds the service worker to Expo's web export, and the compressed copies that the server sends.
+
+const DIST = 'dist';
+
+const files = readdirSync(DIST, { recursive: true, encoding: 'utf8' })
+  .filter((name) => statSync(join(DIST, name)).isFile())
+  .map((name) => ({ name, content: readFileSync(join(DIST, name)) }));
+
+const appFiles = files.map(({ name, content }) => ({
+  url: `/${name.replaceAll(sep, '/')}`,
+  revision: createHash('sha256').update(content).digest('hex').slice(0, 16),
+}));
+
+buildSync({
+  entryPoints: ['web/service-worker.ts'],
+  outdir: DIST,
+  bundle: true,
+  minify: true,
+  define: { APP_FILES: JSON.stringify(appFiles) },
+});
+
+for (const { name, content } of files.filter((file) => /\.(js|css|ttf)$/.test(file.name))) {
+  writeFileSync(join(DIST, `${name}.br`), brotliCompressSync(content));
+  writeFileSync(join(DIST, `${name}.gz`), gzipSync(content, { level: 9 }));
+}
