@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+
+export function setPageTitle(title: string): void {
+  if (Platform.OS === 'web') document.title = title;
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { goBack } from './navigation';
+import { Notice } from './Notice';
+import { Skeleton, type SkeletonShape } from './Skeleton';
+
+interface Props {
+  query: { error: (Error & { code?: string }) | null; isPaused: boolean; refetch: () => unknown };
+  shape: SkeletonShape;
+  count?: number;
+}
+
+export const Unavailable = (): ReactNode => (
+  <Notice
+    title="This is not available"
+    detail="It may have been removed, or the link may be wrong."
+    action={{ label: 'Go back', onPress: goBack }}
+  />
+);
+
+/** Stands in for data that has not arrived: its shape, or why it will not come. */
+export function Awaiting({ query: { error, isPaused, refetch }, ...skeleton }: Props): ReactNode {
+  if (error?.code === 'not_found' || error?.code === 'forbidden') return <Unavailable />;
+  if (isPaused)
+    return (
+      <Notice title="Not saved on this device" detail="It will load when you are back online." />
+    );
+  if (error)
+    return (
+      <Notice
+        title="This did not load"
+        detail={error.message}
+        action={{ label: 'Retry', onPress: refetch }}
+      />
+    );
+  return <Skeleton {...skeleton} />;
+}

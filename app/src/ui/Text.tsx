@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { themedStyles } from './theme';
+import { TYPE } from './tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  tone?: 'ink' | 'muted' | 'accent' | 'background';
+  /** Makes it a heading of this level. */
+  level?: 1 | 2;
+  bold?: boolean;
+  centred?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  level,
+  bold,
+  centred,
+  style,
+  ...props
+}: Props): ReactNode {
+  const tones = useTones();
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...props}
+      style={[styles[variant], tones[tone], bold && styles.bold, centred && styles.centred, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  bold: { fontWeight: '600' },
+  centred: { textAlign: 'center' },
+});
+
+const useTones = themedStyles((colors) => ({
+  ink: { color: colors.ink },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  background: { color: colors.background },
+}));
