@@ -1,0 +1,71 @@
+import { useEffect, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { discardDraft, readDraft, saveDraft, useHasDraft } from '@/data/drafts';
+import type { Outcome } from '@/data/write';
+import { newId } from '@/device/ids';
+import { useSchemaForm, type Form, type FormOptions } from '@/ui/forms/form';
+
+interface Options<Values extends FieldValues, Parsed extends FieldValues, Reply> extends Omit<
+  FormOptions<Values, Parsed, Reply>,
+  'send'
+> {
+  draftKey: string;
+  /** `id` stays the same until a send succeeds, across restarts too. */
+  send: (values: Parsed, id: string) => Outcome<Reply>;
+}
+
+export interface DraftControls {
+  hasDraft: boolean;
+  discard: () => void;
+  submit: () => Promise<void>;
+}
+
+const changesFrom = <Values extends FieldValues>(
+  initial: Values,
+  values: Values,
+): Partial<Values> =>
+  Object.fromEntries(
+    Object.entries(values).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initial[field]),
+    ),
+  ) as Partial<Values>;
+
+/** A form whose every change is kept on the device until it is sent or discarded. */
+export function useDraftForm<Values extends FieldValues, Parsed extends FieldValues, Reply>({
+  draftKey,
+  schema,
+  send,
+  onSent,
+  ...options
+}: Options<Values, Parsed, Reply>): Form<Values, Parsed> & DraftControls {
+  const [initial] = useState(options.initial);
+  const [draft] = useState(() => readDraft<Partial<Values>>(draftKey));
+  const [id, setId] = useState(() => draft?.id ?? newId());
+
+  const form = useSchemaForm({
+    schema,
+    initial: { ...initial, ...draft?.values },
+    send: (values) => send(values, id),
+    onSent(reply, values) {
+      discardDraft(draftKey);
+      setId(newId());
+      onSent?.(reply, values);
+    },
+  });
+
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          const changes = changesFrom(initial, values);
+          if (Object.keys(changes).length > 0) saveDraft(draftKey, { id, values: changes });
+          else discardDraft(draftKey);
+        },
+      }),
+    [subscribe, draftKey, id, initial],
+  );
+
+  return { ...form, hasDraft: useHasDraft(draftKey), discard: () => form.reset(initial) };
+}

@@ -1,0 +1,41 @@
+import { useIsFocused } from 'expo-router';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { OUT_OF_REACH } from '@/device/keys';
+import { layout, useIsWide } from '@/ui/layout';
+import { MainNav, TABS } from './MainNav';
+
+function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  function open({ name }: { name: string }): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+  return (
+    <MainNav
+      shape={useIsWide() ? 'rail' : 'bar'}
+      current={state.routes[state.index]?.name}
+      onOpen={open}
+    />
+  );
+}
+
+const TabScene = ({ children }: { children: ReactNode }): ReactNode => (
+  <View style={[layout.fill, !useIsFocused() && OUT_OF_REACH]}>{children}</View>
+);
+
+export function MainTabs(): ReactNode {
+  return (
+    <Tabs
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}
