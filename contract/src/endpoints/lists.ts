@@ -6,7 +6,7 @@ import { LIMITS, PAGE_SIZE } from '../limits';
 import { pageOf, PageQuery } from '../paging';
 import { nullableText, requiredText } from '../text';
 
-const NO_TITLE_MESSAGE = 'Give the list a title';
+export const NO_TITLE_MESSAGE = 'Give the list a title';
 
 export const NewList = z.object({
   id: Id,

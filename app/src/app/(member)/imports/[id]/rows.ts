@@ -1,0 +1,1 @@
+export { ImportRowsScreen as default } from '@/screens/import/ImportRowsScreen';

@@ -1,0 +1,1 @@
+export { AddToListScreen as default } from '@/screens/list-add/AddToListScreen';

@@ -1,0 +1,1 @@
+export { AddWorkScreen as default } from '@/screens/work-form/AddWorkScreen';

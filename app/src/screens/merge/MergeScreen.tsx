@@ -1,0 +1,31 @@
+import type { Work } from '@taste-archive/contract';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { WorkPicker } from '@/components/work/WorkPicker';
+import { WORK_ROWS, WorkRow } from '@/components/work/WorkRow';
+import { Screen } from '@/ui/Screen';
+import { describeWithSource, MergePreview } from './MergePreview';
+
+/** Each pick adds to the address, so Back takes it back. */
+export function MergeScreen(): ReactNode {
+  const { duplicateId, keptId } = useLocalSearchParams<{ duplicateId?: string; keptId?: string }>();
+  if (duplicateId && keptId)
+    return (
+      <Screen title="Merge works">
+        <MergePreview duplicateId={duplicateId} keptId={keptId} />
+      </Screen>
+    );
+
+  const render = (work: Work): ReactNode => (
+    <WorkRow
+      work={work}
+      detail={describeWithSource(work)}
+      href={`/moderation/merge?duplicateId=${duplicateId ? `${duplicateId}&keptId=${work.id}` : work.id}`}
+    />
+  );
+  return (
+    <Screen title={duplicateId ? 'Pick the work to keep' : 'Pick the duplicate'}>
+      <WorkPicker rows={{ ...WORK_ROWS, render }} />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { LIMITS } from '@taste-archive/contract';
+import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useRecentSearches } from '@/data/recent-searches';
+import { layout } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+import { Scroller } from '@/ui/Scroller';
+import { SearchField } from '@/ui/SearchField';
+import { useSettled } from '@/ui/use-settled';
+import { ForYou } from './ForYou';
+import { RecentSearches } from './RecentSearches';
+import { SearchResults } from './SearchResults';
+
+const ADDRESS_PAUSE_MS = 600;
+
+export function SearchScreen(): ReactNode {
+  const params = useLocalSearchParams<{ q?: string }>();
+  const navigation = useNavigation<{ setParams: (params: object) => void }>();
+  const [text, setText] = useState(params.q ?? '');
+  const q = useSettled(text.trim());
+  const { remember } = useRecentSearches();
+
+  // The address follows more slowly, since browsers limit how often it may change.
+  const inAddress = useSettled(q, ADDRESS_PAUSE_MS);
+  useEffect(() => navigation.setParams({ q: inAddress || undefined }), [navigation, inAddress]);
+
+  // A search that led somewhere is worth keeping; each half-typed word on the way is not.
+  const focused = useIsFocused();
+  const rememberCurrent = useEffectEvent(() => remember(q));
+  useEffect(() => {
+    if (!focused) rememberCurrent();
+  }, [focused]);
+
+  return (
+    <Screen kind="tab" title="Search" untitled>
+      <View style={layout.gutter}>
+        <SearchField
+          label="Works, artists, lists, users"
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={() => remember(text.trim())}
+          maxLength={LIMITS.searchQuery}
+        />
+      </View>
+      {q ? (
+        <SearchResults q={q} />
+      ) : (
+        <Scroller>
+          <RecentSearches onPick={setText} />
+          <ForYou />
+        </Scroller>
+      )}
+    </Screen>
+  );
+}
