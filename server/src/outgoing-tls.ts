@@ -1,6 +1,6 @@
 // Whatever the server sends off its own machine goes by TLS.
 
-const isLoopback = (host: string): boolean =>
+export const isLoopback = (host: string): boolean =>
   /^(localhost|127(\.\d{1,3}){3}|\[?::1\]?)$/i.test(host);
 
 export const isSafeHttp = ({ protocol, hostname }: URL): boolean =>
