@@ -14,7 +14,7 @@ CREATE TABLE posts (
   edited_at timestamptz(3),
   CONSTRAINT posts_have_verdict CHECK (rating IS NOT NULL OR body IS NOT NULL)
 );
-CREATE INDEX posts_by_work ON posts (work_id, created_at, id);
+CREATE INDEX posts_by_work ON posts (work_id, created_at, id) INCLUDE (author_id, published);
 CREATE INDEX posts_by_work_author ON posts (work_id, author_id)
   INCLUDE (created_at, id, rating, published);
 -- A member's records are filtered, counted and compared from these two, however scattered they lie.
@@ -111,11 +111,18 @@ CREATE TABLE archive_entries (
   CHECK (artist_id IS NULL OR kind = 'liked')
 );
 CREATE INDEX archive_by_shelf ON archive_entries (user_id, shelf, created_at, target_id);
-CREATE INDEX archive_by_target_user ON archive_entries (target_id, user_id);
 CREATE INDEX archive_by_work ON archive_entries (work_id, created_at, user_id)
   WHERE work_id IS NOT NULL;
 CREATE INDEX archive_by_artist ON archive_entries (artist_id, created_at, user_id)
   WHERE artist_id IS NOT NULL;
+
+-- One plan serves every work and artist, so it is made for one with 200 rows, not for the average.
+ALTER TABLE list_items ALTER work_id SET (n_distinct = -0.005);
+ALTER TABLE archive_entries
+  ALTER work_id SET (n_distinct = -0.005), ALTER artist_id SET (n_distinct = -0.005);
+
+-- The taste page counts an artist once for a work, whatever their roles in it.
+CREATE INDEX credits_by_work ON credits (work_id, artist_id);
 
 -- Sends a new record of a merged work to the kept one. The lock waits for a running merge, which
 -- holds its works FOR UPDATE, so no record can be left behind.

@@ -53,6 +53,7 @@ export const afterCursor = (order: Order, cursor: string | undefined): Sql =>
 
 /** One row more than a page, which tells whether another page follows. */
 export const PAGE_LIMIT = raw(`LIMIT ${PAGE_SIZE + 1}`);
+export const FILLS_PAGE = raw(`count(*) > ${PAGE_SIZE}`);
 
 export interface PageSource {
   /** Builds an item as JSON. PostgreSQL does so only for the rows that make the page. */

@@ -35,9 +35,9 @@ const NARROWED_TABLES = `
   counted_ratings AS NOT MATERIALIZED (
     SELECT work_id, rating, count FROM rating_tallies
     UNION ALL
-    SELECT work_id, rating, -1 FROM posts
-    WHERE author_id = ANY (ARRAY(SELECT id FROM users WHERE concealed))
-      AND published AND rating IS NOT NULL),
+    SELECT w.id, rating, -1 FROM works w, users u, LATERAL (
+      SELECT rating FROM posts WHERE work_id = w.id AND author_id = u.id AND published OFFSET 0) p
+    WHERE u.concealed AND rating IS NOT NULL),
 
   unseen AS MATERIALIZED (
     SELECT ARRAY(
@@ -46,10 +46,13 @@ const NARROWED_TABLES = `
   users AS NOT MATERIALIZED (
     SELECT id, handle, display_name, bio, avatar_url, hidden, created_at,
       CASE WHEN id = $1 THEN favourite_genres END AS favourite_genres,
-      follower_count - (
-        SELECT count(*) FROM follows
-        WHERE follower_id = ANY ((TABLE unseen)::uuid[]) AND followee_id = users.id
-      ) AS follower_count
+      -- Whichever is less work: counting those who are seen, or looking up those who are not.
+      CASE WHEN follower_count < 10 * cardinality((TABLE unseen))
+        THEN (SELECT count(*) FROM follows WHERE followee_id = users.id AND ${seen('follower_id')})
+        ELSE follower_count - (
+          SELECT count(DISTINCT unseen_id) FROM unnest((TABLE unseen)) unseen_id
+          WHERE (SELECT true FROM follows WHERE follower_id = unseen_id AND followee_id = users.id))
+      END AS follower_count
     FROM users WHERE handle IS NOT NULL AND ${seen('id')}),
 
   follows AS NOT MATERIALIZED (

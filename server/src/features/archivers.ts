@@ -1,7 +1,6 @@
 import type { Archiver, Page } from '@taste-archive/contract';
 import { personFields } from '../cards/user';
 import { readFollowedFirst } from '../db/followed-first';
-import { newestFirst } from '../db/paging';
 import type { Queries } from '../db/queries';
 import { sql, type Sql } from '../db/sql';
 
@@ -12,7 +11,7 @@ export const readArchivers = (
   cursor: string | undefined,
 ): Promise<Page<Archiver>> =>
   readFollowedFirst(db, {
-    select: sql`SELECT user_id AS member_id, created_at, user_id AS id, kind FROM archive_entries e WHERE ${where}`,
+    rows: sql`SELECT user_id AS member_id, created_at, user_id AS id, kind FROM archive_entries e WHERE ${where}`,
     item: sql`(SELECT json_build_object(${personFields}, 'kind', r.kind) FROM users u WHERE u.id = r.id)`,
     cursor,
   });

@@ -46,7 +46,7 @@ export const workHandlers: Handlers<typeof workEndpoints> = {
 
   'GET /works/:id/posts': async ({ params, query, db }) =>
     readFollowedFirst(db, {
-      select: sql`
+      rows: sql`
         SELECT author_id AS member_id, created_at, id FROM posts
         WHERE work_id = ${await findWorkId(db, params.id)}`,
       item: postById(sql`r.id`),
@@ -60,7 +60,7 @@ export const workHandlers: Handlers<typeof workEndpoints> = {
 
   'GET /works/:id/lists': async ({ params, query, db }) =>
     readFollowedFirst(db, {
-      select: sql`
+      rows: sql`
         SELECT owner_id AS member_id, added_at AS created_at, list_id AS id FROM list_items
         WHERE work_id = ${await findWorkId(db, params.id)}
           AND (SELECT published FROM lists WHERE id = list_id)`,

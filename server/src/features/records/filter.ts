@@ -21,12 +21,12 @@ export function workMatches(workId: Sql, { type, genre, decade, artistId }: Reco
   return sql`${when(artistId, credited)} AND ${when(type ?? genre ?? decade, described)}`;
 }
 
-/** Each word of `text` begins one of the words that search knows the work by. */
-export function workIsFoundBy(workId: Sql, text: string): Sql {
+/** Each word of `text` begins one of the words that search knows a work or an artist by. */
+export function isFoundBy(id: Sql, text: string): Sql {
   const { words, key } = parseQuery(text);
   // A normalised word holds none of LIKE's special characters.
   const patterns = words.map((word) => (isUnspaced(word) ? `%${word}%` : `% ${word}%`));
   return sql`(
-    SELECT true FROM search_names WHERE id = ${workId} AND (key = ${key} OR ${words.length > 0}
+    SELECT true FROM search_names WHERE id = ${id} AND (key = ${key} OR ${words.length > 0}
       AND concat_ws(' ', '', name, shorthand, about) LIKE ALL (${patterns})) LIMIT 1)`;
 }

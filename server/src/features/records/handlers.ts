@@ -12,24 +12,26 @@ import { latestRatings } from './ratings';
 export const recordHandlers: Handlers<typeof recordEndpoints> = {
   async 'GET /users/:handle/posts'({ params, query, db }) {
     const memberId = await findMemberId(db, params.handle);
-    const select = sql`SELECT * FROM posts p WHERE p.author_id = ${memberId} AND ${dateMatches(query)}`;
+    const select = sql`
+      SELECT id, work_id AS target_id, created_at, rating, body FROM posts p
+      WHERE p.author_id = ${memberId} AND ${dateMatches(query)}`;
     return readRecords(db, { select, item: postById(sql`r.id`) }, query);
   },
 
   async 'GET /users/:handle/archive'({ params, query, db }) {
     const memberId = await findMemberId(db, params.handle);
-    const ratings = latestRatings(memberId);
-    // Unless the page is chosen by rating, nothing reads the join, and PostgreSQL leaves it out.
+    // Reading all the member's ratings is worth it only when they decide what is on the page.
     const byRating = query.rating || query.sort === 'highest' || query.sort === 'lowest';
     const select = sql`
-      SELECT e.*, e.target_id AS id, ${byRating ? sql`rating` : sql`NULL::real`} AS rating, '' AS body
-      FROM archive_entries e LEFT JOIN ${ratings} rated ON rated.work_id = e.target_id
+      SELECT target_id AS id, target_id, created_at, rating, '' AS body, kind, seen_on, visibility
+      FROM archive_entries e
+      LEFT JOIN ${latestRatings(memberId, byRating ? sql`true` : sql`false`)} rated USING (work_id)
       WHERE e.user_id = ${memberId} AND e.shelf = ${query.filter}`;
     const target =
       query.filter === 'artists'
         ? sql`'artist', ${artistById(sql`r.id`)}`
         : sql`'work', ${workById(sql`r.id`)},
-          'rating', (SELECT rating FROM ${ratings} rated WHERE work_id = r.id)`;
+          'rating', (SELECT rating FROM ${latestRatings(memberId, sql`work_id = r.id`)} rated)`;
     const item = sql`json_build_object(
       'kind', r.kind, 'seenOn', r.seen_on, 'visibility', r.visibility, ${target})`;
     return readRecords(db, { select, item }, query);

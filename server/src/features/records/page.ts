@@ -9,7 +9,7 @@ import {
 } from '../../db/paging';
 import type { Queries } from '../../db/queries';
 import { sql, type Sql } from '../../db/sql';
-import { when, workIsFoundBy, workMatches } from './filter';
+import { when, isFoundBy, workMatches } from './filter';
 
 const newest = newestFirst('r.created_at', 'r.id');
 const byRank = (rank: string): Order => ({ ...newest, keys: [[rank, 'real'], ...newest.keys] });
@@ -25,7 +25,7 @@ const ORDERS: Record<NonNullable<RecordFilter['sort']>, Order> = {
 };
 
 interface Records {
-  /** Selects `id, work_id, rating, body, created_at`, and whatever `item` needs of `r`. */
+  /** Selects `id, target_id, created_at, rating, body`, and whatever `item` needs of `r`. */
   select: Sql;
   item: Sql;
 }
@@ -37,9 +37,9 @@ export function readRecords<Item>(
   { cursor, sort = 'newest', q, rating, ...filter }: RecordFilter & { cursor?: string },
 ): Promise<Page<Item>> {
   const order = ORDERS[sort];
-  const workId = sql`r.work_id`;
+  const targetId = sql`r.target_id`;
   const found = q
-    ? sql`(strpos(lower(r.body), lower(${q})) > 0 OR ${workIsFoundBy(workId, q)})`
+    ? sql`(strpos(lower(r.body), lower(${q})) > 0 OR ${isFoundBy(targetId, q)})`
     : sql`true`;
   return readPage(db, {
     item,
@@ -48,7 +48,7 @@ export function readRecords<Item>(
       SELECT * FROM (SELECT *, ${RANKS} FROM (${select}) r) r
       WHERE ${when(rating, sql`r.rating = ${rating}`)} AND ${afterCursor(order, cursor)}
       ${orderBy(order)} OFFSET 0) r`,
-    where: sql`${workMatches(workId, filter)} AND ${found}`,
+    where: sql`${workMatches(targetId, filter)} AND ${found}`,
     order,
   });
 }

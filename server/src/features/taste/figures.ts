@@ -1,17 +1,21 @@
 import { WorkType, type Taste } from '@taste-archive/contract';
 import type { Queries } from '../../db/queries';
-import { sql } from '../../db/sql';
+import { sql, type Sql } from '../../db/sql';
 import { averageOf, histogramOf, total } from '../histogram';
 import { recordMonth, recordYear, releaseDecade } from '../records/facets';
+import { dateMatches } from '../records/filter';
 
 const TOP = sql`10`;
 
-interface Counts extends Pick<Taste, 'years' | 'genres' | 'decades' | 'artists'> {
+interface RecordCounts extends Pick<Taste, 'years'> {
   ratings: Record<number, number> | null;
+}
+
+interface WorkCounts extends Pick<Taste, 'genres' | 'decades'> {
   calendar: { month: number; type: WorkType; count: number }[];
 }
 
-const byType = (cells: Counts['calendar']): Taste['types'] =>
+const byType = (cells: WorkCounts['calendar']): Taste['types'] =>
   Object.fromEntries(
     WorkType.options.map((type) => [
       type,
@@ -19,49 +23,58 @@ const byType = (cells: Counts['calendar']): Taste['types'] =>
     ]),
   ) as Taste['types'];
 
+const countByRecord = (posts: Sql, inPeriod: Sql): Sql => sql`
+  WITH tally AS (
+    SELECT ${recordYear} AS year, rating, count(*) FILTER (WHERE ${inPeriod}) FROM ${posts} p GROUP BY 1, 2)
+  SELECT ARRAY(SELECT DISTINCT year FROM tally ORDER BY year DESC) AS years, (
+    SELECT json_object_agg(rating, sum) FROM (
+      SELECT rating, sum(count) FROM tally WHERE rating IS NOT NULL GROUP BY rating) bars) AS ratings`;
+
+const countByWork = (posts: Sql, inPeriod: Sql): Sql => sql`
+  WITH tally AS (
+    SELECT month, type, decade, genres, count(*) FROM (
+      SELECT ${recordMonth} AS month, w.type, ${releaseDecade} AS decade, w.genres
+      FROM ${posts} p JOIN works w ON w.id = p.work_id WHERE ${inPeriod}) records
+    GROUP BY GROUPING SETS ((month, type), decade, genres))
+  SELECT
+    ARRAY(
+      SELECT json_build_object('month', month, 'type', type, 'count', count)
+      FROM tally WHERE month IS NOT NULL) AS calendar,
+    ARRAY(
+      SELECT json_build_object('decade', decade, 'count', count)
+      FROM tally WHERE decade IS NOT NULL ORDER BY decade) AS decades,
+    ARRAY(
+      SELECT json_build_object('genre', genre, 'count', sum(count))
+      FROM (SELECT unnest(genres) AS genre, count FROM tally) listed
+      GROUP BY genre ORDER BY sum(count) DESC, genre LIMIT ${TOP}) AS genres`;
+
+const countByArtist = (posts: Sql, inPeriod: Sql): Sql => sql`
+  SELECT artist_id AS id, (SELECT name FROM artists WHERE id = artist_id), count(*)
+  FROM ${posts} p, LATERAL (SELECT DISTINCT artist_id FROM credits WHERE work_id = p.work_id) credited
+  WHERE ${inPeriod} GROUP BY artist_id ORDER BY count(*) DESC, artist_id LIMIT ${TOP}`;
+
 export async function readTaste(db: Queries, memberId: string, year?: number): Promise<Taste> {
-  const { ratings, calendar, ...counts } = await db.one<Counts>(sql`
-    WITH dated AS MATERIALIZED (
-      SELECT p.work_id, p.rating, ${recordYear} AS year, ${recordMonth} AS month
-      FROM posts p WHERE p.author_id = ${memberId} ORDER BY p.work_id),
-    records AS MATERIALIZED (
-      SELECT work_id, rating, month, w.type, w.genres, ${releaseDecade} AS decade
-      FROM dated JOIN works w ON w.id = work_id
-      WHERE year = coalesce(${year}, year))
-    SELECT
-      ARRAY(SELECT DISTINCT year FROM dated ORDER BY year DESC) AS years,
-      (SELECT json_object_agg(rating, count) FROM (
-        SELECT rating, count(*) FROM records WHERE rating IS NOT NULL GROUP BY rating) tally
-      ) AS ratings,
-      ARRAY(
-        SELECT json_build_object('month', month, 'type', type, 'count', count(*))
-        FROM records GROUP BY month, type
-      ) AS calendar,
-      ARRAY(
-        SELECT json_build_object('genre', genre, 'count', count(*))
-        FROM (SELECT unnest(genres) AS genre FROM records) listed
-        GROUP BY genre ORDER BY count(*) DESC, genre LIMIT ${TOP}
-      ) AS genres,
-      ARRAY(
-        SELECT json_build_object('decade', decade, 'count', count(*))
-        FROM records WHERE decade IS NOT NULL GROUP BY decade ORDER BY decade
-      ) AS decades,
-      ARRAY(
-        SELECT json_build_object(
-          'id', artist_id, 'name', (SELECT name FROM artists WHERE id = artist_id), 'count', count(*))
-        FROM records, LATERAL (
-          SELECT DISTINCT artist_id FROM credits WHERE work_id = records.work_id) credited
-        GROUP BY artist_id ORDER BY count(*) DESC, artist_id LIMIT ${TOP}
-      ) AS artists`);
+  // In this order, each lookup in the catalog lands beside the one before.
+  const posts = sql`(SELECT * FROM posts WHERE author_id = ${memberId} ORDER BY work_id)`;
+  const inPeriod = dateMatches({ year });
+  // Three statements, so that a long history is counted on three cores.
+  const [{ years, ratings }, { calendar, decades, genres }, artists] = await Promise.all([
+    db.one<RecordCounts>(countByRecord(posts, inPeriod)),
+    db.one<WorkCounts>(countByWork(posts, inPeriod)),
+    db.all<Taste['artists'][number]>(countByArtist(posts, inPeriod)),
+  ]);
 
   const histogram = histogramOf(ratings);
   return {
-    ...counts,
-    histogram,
-    averageRating: averageOf(histogram),
+    years,
     types: byType(calendar),
+    averageRating: averageOf(histogram),
+    histogram,
     months: Array.from({ length: 12 }, (_, index) =>
       byType(calendar.filter(({ month }) => month === index + 1)),
     ),
+    genres,
+    decades,
+    artists,
   };
 }
