@@ -50,7 +50,7 @@ test.each([
   ['a list', '[]', /object/],
   ['an unknown type', line('Pong', { type: 'game' }), /type: .*film, series/],
   ['a blank title', line(' '), /title/],
-  ['a year as text', line('Late', { year: '2019' }), /year/],
+  ['a year as text', line('Late', { year: '2019' }), /year: .*found "2019"/],
   ['a popularity over 100', line('Hit', { popularity: 101 }), /popularity/],
   [
     'a credit without an artist',

@@ -20,8 +20,8 @@ const artist = (fields) => ({ type: 'artist', ...fields });
 
 const SAME_AS_FIRST = {
   'a shared external id, whatever else differs': [
-    { title: 'Renamed', year: 1950, ...ids({ isbn: ['1', '2'] }), ...by('Ana Reis') },
-    { ...ids({ isbn: '2' }), ...by('Rui Sá') },
+    { title: 'Renamed', year: 1950, ...ids({ isbn: ['1', '0-2'] }), ...by('Ana Reis') },
+    { ...ids({ isbn: '02' }), ...by('Rui Sá') },
     { title: 'Renamed', year: 1950 },
   ],
   'another case, accents and punctuation': [{ title: 'lete a l’ile!' }, { title: "L'Été à l'Île" }],
@@ -87,7 +87,12 @@ const NEW = {
     { title: 'Rift', ...by('Ana Reis') },
   ],
   "a book's sequel": [book('Moth: The Long Night', 2001), book('Moth')],
-  'two subtitles': [book('Reed: Spring'), book('Reed: Autumn')],
+  'two subtitles': [book('Reed: The Spring'), book('Reed: The Autumn')],
+  'a part of a book': [book('Storm: Steel and Rain'), book('Storm')],
+  "a boxed set that lists a book's title": [
+    { ...book('Fern Boxed Set'), altTitles: ['Fern'] },
+    book('Fern'),
+  ],
   'a later volume': [book('Wren, Vol. 2'), book('Wren')],
   "another author's book": [book('Clay: A History'), book('Clay', 2000, 'Tom Hale')],
   'a namesake born in another year': [artist({ birthYear: 1802 }), artist({ birthYear: 1824 })],

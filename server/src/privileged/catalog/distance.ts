@@ -33,9 +33,6 @@ function nameDistance(names: string[], others: string[]): number {
   return rest.includes(otherMain) || otherRest.includes(main) ? NAME.other : UNRELATED;
 }
 
-const sharesOriginalTitle = ({ originalTitle }: Titled, other: Titled): boolean =>
-  !!originalTitle && keysOf(titlesOf(other)).includes(sameNameKey(originalTitle));
-
 const idsDisagree = (ids: ExternalIds = {}, others: ExternalIds): boolean =>
   Object.entries(others).some(
     ([scheme, values]) =>
@@ -48,33 +45,50 @@ const combine = (name: number, year: number): number => name * (YEAR.apart + 1) 
 export const distanceWithSharedId = (line: WorkLine | ArtistLine, stored: Stored): number =>
   yearDistance(line.type === 'artist' ? line.birthYear : line.year, stored.year);
 
-/** Whether a book is one by the same author that is dated, or titled, a little differently. */
-function isSameBook({ title }: Titled, { title: other }: Titled, year: number): boolean {
+const eitherWay = (
+  holds: (one: Titled, other: Titled) => boolean,
+  one: Titled,
+  other: Titled,
+): boolean => holds(one, other) || holds(other, one);
+
+const goesBy = (work: Titled, title: string): boolean =>
+  keysOf(titlesOf(work)).includes(sameNameKey(title));
+
+const sharesOriginalTitle = ({ originalTitle }: Titled, other: Titled): boolean =>
+  !!originalTitle && goesBy(other, originalTitle);
+
+const shortensTo = (long: Titled, short: Titled): boolean =>
+  shortTitleKey(long.title) === wholeTitleKey(short.title);
+
+/** A part, or a boxed set, often lists the book that it is named after among its own titles. */
+const isNamedAfter = (long: Titled, book: Titled): boolean =>
+  sameNameKey(long.title).startsWith(sameNameKey(book.title)) &&
+  !goesBy(book, long.title) &&
+  !shortensTo(long, book);
+
+/** For two books by one author. */
+function isSameBook(one: Titled, other: Titled, year: number): boolean {
   // Sources date a book by its writing, its first printing or its translation.
-  if (wholeTitleKey(title) === wholeTitleKey(other)) return true;
-  const shortened =
-    shortTitleKey(title) === wholeTitleKey(other) || shortTitleKey(other) === wholeTitleKey(title);
+  if (wholeTitleKey(one.title) === wholeTitleKey(other.title)) return true;
   // A year later, the same title with a subtitle is as likely to be a sequel.
-  const maybeSequel = year !== YEAR.same && [title, other].some(hasSubtitle);
-  return shortened && year !== YEAR.apart && !maybeSequel;
+  const maybeSequel = year !== YEAR.same && (hasSubtitle(one.title) || hasSubtitle(other.title));
+  return eitherWay(shortensTo, one, other) && year !== YEAR.apart && !maybeSequel;
 }
 
 export function workDistance(line: WorkLine, stored: StoredWork): number {
-  const creators = creatorsOf(line);
-  if (
-    idsDisagree(line.externalIds, stored.externalIds) ||
-    creatorsDiffer(creators, stored.creators)
-  )
-    return UNRELATED;
+  const [creators, isBook] = [creatorsOf(line), line.type === 'book'];
+  if (idsDisagree(line.externalIds, stored.externalIds)) return UNRELATED;
+  if (creatorsDiffer(creators, stored.creators)) return UNRELATED;
+  if (isBook && eitherWay(isNamedAfter, line, stored)) return UNRELATED;
+
   const name = nameDistance(titlesOf(line), titlesOf(stored));
   const year = yearDistance(line.year, stored.year);
   if (name <= NAME.other && year <= YEAR.next) return combine(name, year);
+
   if (!sharePerson(creators, stored.creators)) return UNRELATED;
-  const alike =
-    name <= NAME.other || sharesOriginalTitle(line, stored) || sharesOriginalTitle(stored, line);
-  return (alike && year !== YEAR.apart) || (line.type === 'book' && isSameBook(line, stored, year))
-    ? combine(NAME.loose, year)
-    : UNRELATED;
+  const sharesTitle = name <= NAME.other || eitherWay(sharesOriginalTitle, line, stored);
+  const same = (sharesTitle && year !== YEAR.apart) || (isBook && isSameBook(line, stored, year));
+  return same ? combine(NAME.loose, year) : UNRELATED;
 }
 
 export function artistDistance(line: ArtistLine, stored: StoredArtist): number {

@@ -7,10 +7,11 @@ import {
   text,
   WorkType,
 } from '@taste-archive/contract';
+import { compact, pick, round, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { sameNameKey } from '../../text/normalise';
 
-const MAX = { name: 1000, id: 300, label: 100, address: 2000, list: 1000 };
+const MAX = { name: 1000, id: 300, label: 100, address: 2000, list: 1000, quoted: 60 };
 
 function isEmpty(value: unknown): boolean {
   if (typeof value === 'string') return isBlank(value);
@@ -42,18 +43,22 @@ const Name = requiredText(MAX.name, 'Enter some text');
 const Label = requiredText(MAX.label, 'Enter some text').toLowerCase();
 const LineId = text(MAX.id);
 
-const ExternalIds = z
-  .record(
-    Label,
-    z
-      .union(
-        [z.string().transform((id) => [id]), z.array(z.string())],
-        'Give a string or a list of strings',
-      )
-      .pipe(setOf(LineId).overwrite((ids) => ids.toSorted()))
-      .nullable(),
+const IdList = z
+  .union(
+    [z.string().transform((id) => [id]), z.array(z.string())],
+    'Give a string or a list of strings',
   )
-  .transform(dropEmpty);
+  .pipe(setOf(LineId).overwrite((ids) => ids.toSorted()));
+
+const bareIsbn = (isbn: string): string => isbn.replace(/[\s-]/g, '').toUpperCase();
+
+// Sorted, so that the same content always reads the same.
+const ExternalIds = z
+  .record(Label, IdList.nullable())
+  .overwrite((ids) =>
+    ids.isbn ? { ...ids, isbn: compact(uniq(ids.isbn.map(bareIsbn))).sort() } : ids,
+  )
+  .transform((ids) => dropEmpty(pick(ids, Object.keys(ids).sort())));
 
 export const WorkLine = z
   .object({
@@ -72,12 +77,12 @@ export const WorkLine = z
       .nullish(),
     description: text(LIMITS.storedText).nullish(),
     artwork: text(MAX.address).nullish(),
-    // 0 is what a work has when nobody knows.
+    // Rounded to what is stored. 0 is what a work has when nobody knows.
     popularity: z
       .number()
       .min(0)
       .max(100)
-      .transform((value) => value || null)
+      .transform((value) => round(value, 3) || null)
       .nullish(),
     externalIds: ExternalIds.nullish(),
   })
@@ -112,10 +117,9 @@ export interface Entry {
 }
 
 export function parseEntry(place: string, value: unknown): Entry {
-  const { data: line, error } = CatalogLine.safeParse(value);
+  const { data: line, error } = CatalogLine.safeParse(value, { reportInput: true });
   if (line) return { place, line };
-  const faults = error.issues.map(({ path, message }) =>
-    path.length ? `${path.join('.')}: ${message}` : message,
-  );
-  throw new Error(`${place}: ${faults[0]}`);
+  const [{ path, message, input }] = error.issues as [z.core.$ZodIssue];
+  const found = JSON.stringify(input)?.slice(0, MAX.quoted) ?? 'nothing';
+  throw new Error(`${compact([place, path.join('.'), message]).join(': ')} (found ${found})`);
 }

@@ -76,8 +76,8 @@ function mergeCredits(stored: Credit[], given: Credit[], shared: boolean): Credi
 
 export function updatedArtist(change: Change<ArtistLine, ArtistRecord>): ArtistRecord {
   const artist = overlay(change, writable(change));
-  const former = change.shared ? namesOf(change.stored) : [];
-  return { ...artist, altNames: otherNames([...former, ...artist.altNames], [artist.name]) };
+  const names = change.shared ? [change.stored, change.line].flatMap(namesOf) : artist.altNames;
+  return { ...artist, altNames: otherNames(names, [artist.name]) };
 }
 
 /** `credits` are the line's writable ones, with their artists found. */
@@ -92,10 +92,10 @@ export function updatedWork(change: Change<WorkLine, WorkRecord>, credits: Credi
   )
     delete fields.title;
   const work = overlay(change, fields);
-  const former = shared ? titlesOf(stored) : [];
+  const titles = shared ? [stored, change.line].flatMap(titlesOf) : work.altTitles;
   return {
     ...work,
-    altTitles: otherNames([...former, ...work.altTitles], titlesOf({ ...work, altTitles: [] })),
+    altTitles: otherNames(titles, titlesOf({ ...work, altTitles: [] })),
     credits: mergeCredits(stored.credits, credits, shared),
     imported: false,
   };
