@@ -4,7 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { DAY } from '../../server/src/clock';
 import { sql } from '../../server/src/db/sql';
 import { ERASURE } from '../../server/src/privileged/deletion/erase';
-import { furnishedMember, makeRecords } from '../support/furnish';
+import { furnishedMember, importFilms, makeRecords } from '../support/furnish';
 import { staff } from '../support/moderation';
 import { giveAvatar, uploadAvatar } from '../support/pictures';
 import { stageRace } from '../support/races';
@@ -104,6 +104,8 @@ test("erasure leaves no trace in any table or in the media folder, and takes not
     body: { type: 'book', title: 'Left Behind', year: 1995 },
   });
   await Promise.all([member.block(foe), foe.block(member), member.report('user', foe, word)]);
+  const upload = await importFilms(world, member, ['Brought Along', work.title]);
+  await member.call('PUT /dismissals/:workId', { params: { workId: work.id } });
   await friend.report('user', member, `${word} is rude`);
   await moderator.hide('list', member.records.list, friend);
   await world.db.run(sql`UPDATE users SET role = 'moderator' WHERE id = ${member.id}`);
@@ -113,6 +115,7 @@ test("erasure leaves no trace in any table or in the media folder, and takes not
     body: { action: 'dismiss' },
   });
   await member.call('POST /me/email/code', { body: { email: `${word}@example.test` } });
+  await world.runJob('recommendations');
   await member.call('POST /me/deletion');
 
   await wait(30 * DAY);
@@ -130,7 +133,9 @@ test("erasure leaves no trace in any table or in the media folder, and takes not
     ids([post, list, comment]),
   );
   const files = [member.avatarUrl, unusedUpload].map((url) => basename(url));
-  expect(await rowsMentioning(world.db, [word, member.email, ...made, ...files])).toEqual([]);
+  expect(
+    await rowsMentioning(world.db, [word, member.email, upload.id, ...made, ...files]),
+  ).toEqual([]);
   const [tombstone, ...others] = await rowsMentioning(world.db, [member.id]);
   expect(others).toEqual([]);
   const filled = Object.entries(JSON.parse(tombstone.replace('users: ', ''))).filter(

@@ -72,11 +72,14 @@ test('nothing changes while the old address cannot be told', async () => {
   expect((await member.call('GET /me')).email).toBe(member.email);
 });
 
-test('an address that the mail server refuses cannot be taken up, but can be left', async () => {
-  const [member, email] = [await world.member(), 'two..dots@example.test'];
-  expect(await member.attempt('POST /me/email/code', { body: { email } })).toMatchObject(
-    refusal(400, 'invalid', { email: 'Mail cannot be delivered to this address' }),
-  );
-  await world.db.run(sql`UPDATE users SET email = ${email} WHERE id = ${member.id}`);
-  expect((await change(member, await askForCode(member, newAddress()))).status).toBe(200);
-});
+test.each(['two..dots@example.test', '.@example.test'])(
+  '%s, which takes no mail, cannot be taken up but can be left',
+  async (email) => {
+    const member = await world.member();
+    expect(await member.attempt('POST /me/email/code', { body: { email } })).toMatchObject(
+      refusal(400, 'invalid', { email: 'Mail cannot be delivered to this address' }),
+    );
+    await world.db.run(sql`UPDATE users SET email = ${email} WHERE id = ${member.id}`);
+    expect((await change(member, await askForCode(member, newAddress()))).status).toBe(200);
+  },
+);

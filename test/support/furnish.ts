@@ -1,4 +1,9 @@
+import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
+import { mapValues } from 'es-toolkit';
+import { Logger, runOnce } from 'graphile-worker';
+import { JOBS } from '../../server/src/jobs/all';
+import { fileForm } from './client';
 import { giveAvatar } from './pictures';
 
 /** The date on a furnished member's archive entry. */
@@ -56,4 +61,36 @@ export async function furnishedMember(world, { works, artist, circle = [] }) {
     ]),
   );
   return { ...member, avatarUrl, records };
+}
+
+/** Letterboxd's ratings.csv. */
+export const ratingsFile = (titles: string[]) =>
+  [
+    'Date,Name,Year,Letterboxd URI,Rating',
+    ...titles.map((title, n) => `2020-02-02,${title},2000,https://boxd.it/${n},5`),
+  ].join('\n');
+
+/** Runs what waits in the job queue, and nothing that is only scheduled. */
+const runQueuedJobs = (world) =>
+  runOnce({
+    pgPool: world.db.pool,
+    taskList: mapValues(JOBS, (_, name) => (payload) => world.runJob(name, payload)),
+    logger: new Logger(() => () => {}),
+    noHandleSignals: true,
+  });
+
+/** Imports ratings as "Only me". The first title is one that the catalog lacks. */
+export async function importFilms(world, member, titles) {
+  const body = fileForm(ratingsFile(titles), `${member.handle}.csv`);
+  const { id } = await member.call('POST /imports', { body });
+  const params = { id };
+  await runQueuedJobs(world);
+  const { items } = await member.call('GET /imports/:id/titles', {
+    params,
+    query: { outcome: 'added' },
+  });
+  await member.call('POST /imports/:id/apply', { params, body: {} });
+  await runQueuedJobs(world);
+  assert.equal((await member.call('GET /imports/:id', { params })).state, 'done');
+  return { id, titleId: items[0].id };
 }

@@ -20,6 +20,17 @@ const TIMEOUT = 8 * SECOND;
 /** SMTP's answers to a recipient that is malformed or does not exist. */
 const BAD_RECIPIENT = [501, 550, 551, 553];
 
+interface SendFailure {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}
+
+/** The command is "API" when nodemailer itself refuses the address. */
+const blamesRecipient = ({ code, command, responseCode = 0 }: SendFailure): boolean =>
+  code === 'EENVELOPE' &&
+  (command === 'API' || (command === 'RCPT TO' && BAD_RECIPIENT.includes(responseCode)));
+
 export const UNDELIVERABLE = invalidField('email', 'Mail cannot be delivered to this address');
 
 export function smtpMailer(url: string, from: string, log: Logger): Mailer {
@@ -34,9 +45,9 @@ export function smtpMailer(url: string, from: string, log: Logger): Mailer {
       try {
         await withTimeout(transport.sendMail({ from, ...mail }), { milliseconds: TIMEOUT });
       } catch (err) {
-        const { command, responseCode } = err as { command?: string; responseCode?: number };
-        log.error({ err, responseCode }, 'A mail was not sent');
-        if (command === 'RCPT TO' && BAD_RECIPIENT.includes(responseCode ?? 0)) throw UNDELIVERABLE;
+        const failure = err as SendFailure;
+        log.error({ err, responseCode: failure.responseCode }, 'A mail was not sent');
+        if (blamesRecipient(failure)) throw UNDELIVERABLE;
         throw new ApiError('unavailable', { message: 'The e-mail could not be sent. Try again' });
       }
     },

@@ -22,6 +22,7 @@ export const ERASURE: Record<`${string}.${string}`, Step> = {
   'archive_entries.user_id': remove,
   'dismissals.user_id': remove,
   'posts.author_id': remove,
+  'imports.user_id': remove,
   'blocks.blocker_id': remove,
   'blocks.blocked_id': remove,
   'follows.follower_id': remove,

@@ -76,6 +76,8 @@ export const MOVES: Record<`${string}.${string}`, Move> = {
   'credits.work_id': stay,
   'work_keys.work_id': stay,
   'work_line_ids.work_id': stay,
+  // A trigger on works keeps this copy in step.
+  'spare_works.id': stay,
   'works.merged_into': ({ duplicateId, keptId }) => [
     sql`UPDATE works SET merged_into = ${keptId} WHERE ${duplicateId} IN (id, merged_into)`,
   ],
