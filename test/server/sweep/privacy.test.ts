@@ -1,5 +1,5 @@
 import { endpoints, ROUTES } from '@taste-archive/contract';
-import { mapValues } from 'es-toolkit';
+import { difference, mapValues } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { sql } from '../../../server/src/db/sql';
 import { unzip } from '../../support/export-files';
@@ -160,11 +160,9 @@ describe.each([
       if (isRead(route)) continue;
 
       const after = await ownedRows();
-      const changed = before.filter((row) => !after.includes(row));
-      const planted = after.filter(
-        (row) =>
-          !before.includes(row) &&
-          [host.records.list, ...others].some(({ id }) => row.includes(id)),
+      const changed = difference(before, after);
+      const planted = difference(after, before).filter((row) =>
+        [host.records.list, ...others].some(({ id }) => row.includes(id)),
       );
       expect(
         [...changed, ...planted].filter((row) => !row.includes(viewer.id)),

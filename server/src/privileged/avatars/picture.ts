@@ -1,7 +1,10 @@
 import { ApiError, invalidField, LIMITS } from '@taste-archive/contract';
+import { limitAsync } from 'es-toolkit';
 import type Sharp from 'sharp';
 
 const SIDE = 512;
+/** The largest pictures take hundreds of megabytes to decode. */
+const AT_ONCE = 1;
 const DECODERS = ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((name) => `VipsForeignLoad${name}Buffer`);
 
 let loading: Promise<typeof Sharp> | undefined;
@@ -21,7 +24,7 @@ function refuse(): never {
 }
 
 /** A square JPEG made from the pixels alone, so no location or other metadata comes along. */
-export async function toAvatar(upload: Buffer): Promise<Buffer> {
+async function redraw(upload: Buffer): Promise<Buffer> {
   if (upload.length === 0) refuse();
   const sharp = await (loading ??= loadSharp());
   const picture = sharp(upload, { autoOrient: true, limitInputPixels: false });
@@ -39,3 +42,5 @@ export async function toAvatar(upload: Buffer): Promise<Buffer> {
     .toBuffer()
     .catch(refuse);
 }
+
+export const toAvatar = limitAsync(redraw, AT_ONCE);
