@@ -7,13 +7,17 @@ import { BUNDLED_CATALOG_DIR } from '../../paths';
 import { readCatalogFiles } from './file';
 import { loadCatalog, waitForOtherLoads } from './load';
 
+export async function listBundledFiles(folder = BUNDLED_CATALOG_DIR): Promise<string[]> {
+  const names = (await readdir(folder)).filter((name) => name.endsWith('.jsonl'));
+  return names.sort().map((name) => join(folder, name));
+}
+
 /** Loads the folder's files as one catalog, if they have changed. Resolves to whether they had. */
 export async function loadBundledCatalog(
   bulkDb: Queries,
   folder = BUNDLED_CATALOG_DIR,
 ): Promise<boolean> {
-  const names = (await readdir(folder)).filter((name) => name.endsWith('.jsonl'));
-  const paths = names.sort().map((name) => join(folder, name));
+  const paths = await listBundledFiles(folder);
   const hash = createHash('sha256');
   for (const path of paths) hash.update(await readFile(path));
   const digest = hash.digest('hex');
