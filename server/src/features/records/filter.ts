@@ -1,7 +1,5 @@
 import type { RecordFilter } from '@taste-archive/contract';
 import { sql, type Sql } from '../../db/sql';
-import { parseQuery } from '../search/query';
-import { isUnspaced } from '../search/words';
 import { recordMonth, recordYear, releaseDecade } from './facets';
 
 /** A filter that was left out is skipped as the statement runs, so all combinations share one. */
@@ -19,14 +17,4 @@ export function workMatches(workId: Sql, { type, genre, decade, artistId }: Reco
       AND ${when(decade, sql`${releaseDecade} = ${decade}`)}
     FROM works w WHERE w.id = ${workId})`;
   return sql`${when(artistId, credited)} AND ${when(type ?? genre ?? decade, described)}`;
-}
-
-/** Each word of `text` begins one of the words that search knows a work or an artist by. */
-export function isFoundBy(id: Sql, text: string): Sql {
-  const { words, key } = parseQuery(text);
-  // A normalised word holds none of LIKE's special characters.
-  const patterns = words.map((word) => (isUnspaced(word) ? `%${word}%` : `% ${word}%`));
-  return sql`(
-    SELECT true FROM search_names WHERE id = ${id} AND (key = ${key} OR ${words.length > 0}
-      AND concat_ws(' ', '', name, shorthand, about) LIKE ALL (${patterns})) LIMIT 1)`;
 }

@@ -9,7 +9,8 @@ import {
 } from '../../db/paging';
 import type { Queries } from '../../db/queries';
 import { sql, type Sql } from '../../db/sql';
-import { when, isFoundBy, workMatches } from './filter';
+import { when, workMatches } from './filter';
+import { isFoundBy } from './search';
 
 const newest = newestFirst('r.created_at', 'r.id');
 const byRank = (rank: string): Order => ({ ...newest, keys: [[rank, 'real'], ...newest.keys] });
@@ -37,18 +38,15 @@ export function readRecords<Item>(
   { cursor, sort = 'newest', q, rating, ...filter }: RecordFilter & { cursor?: string },
 ): Promise<Page<Item>> {
   const order = ORDERS[sort];
-  const targetId = sql`r.target_id`;
-  const found = q
-    ? sql`(strpos(lower(r.body), lower(${q})) > 0 OR ${isFoundBy(targetId, q)})`
-    : sql`true`;
   return readPage(db, {
     item,
     // OFFSET 0 has the records sorted first, so that works are looked up only until the page is full.
     from: sql`(
-      SELECT * FROM (SELECT *, ${RANKS} FROM (${select}) r) r
+      SELECT *, row_number() OVER (${orderBy(order)} ROWS CURRENT ROW) AS place
+      FROM (SELECT *, ${RANKS} FROM (${select}) r) r
       WHERE ${when(rating, sql`r.rating = ${rating}`)} AND ${afterCursor(order, cursor)}
       ${orderBy(order)} OFFSET 0) r`,
-    where: sql`${workMatches(targetId, filter)} AND ${found}`,
+    where: sql`${workMatches(sql`r.target_id`, filter)} AND ${q ? isFoundBy(q) : sql`true`}`,
     order,
   });
 }
