@@ -1,0 +1,73 @@
+import { readdirSync } from 'node:fs';
+import axe from 'axe-core';
+import { expect, test } from './fixtures';
+import { furnishEveryScreen } from './screens';
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+/** Runs axe in light and in dark, and looks for text that runs off the narrowest screen. */
+async function inspect(page, place) {
+  await page.getByRole('heading').first().waitFor();
+  await expect(page.getByRole('progressbar').first()).not.toBeInViewport();
+  await page.evaluate(axe.source);
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({ colorScheme });
+    const faults = await page.evaluate(async (dark) => {
+      await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
+      // Dark differs from light in its colours alone.
+      const { violations } = await window.axe.run({ resultTypes: ['violations'], ...(dark ? { runOnly: ['cat.color'] } : { rules: { 'target-size': { enabled: true } } }) });
+      return violations.flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+    }, colorScheme === 'dark');
+    expect.soft(faults, `${place} in ${colorScheme}`).toEqual([]);
+  }
+
+  const cutOff = await page.evaluate(() => {
+    const scrollsSideways = (element) => element && (getComputedStyle(element).overflowX === 'auto' && element.scrollHeight <= element.clientHeight || scrollsSideways(element.parentElement));
+    return [...document.querySelectorAll('[dir=auto]')]
+      .filter((text) => text.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(text))
+      .map((text) => text.textContent);
+  });
+  expect.soft(cutOff, `${place} at 320 wide`).toEqual([]);
+}
+
+const SHARES = 3;
+
+for (let share = 0; share < SHARES; share++) {
+  test(`every screen passes axe and fits 320 wide (${share + 1} of ${SHARES})`, async ({ app, page, world }) => {
+    test.slow();
+    const { me, addresses } = await furnishEveryScreen(world);
+    const routes = readdirSync('app/src/app', { recursive: true }).filter((file) => /(?<!_layout|sign-in)\.tsx?$/.test(file));
+    expect(addresses, 'a new screen needs its address in screens.ts').toHaveLength(routes.length);
+
+    await app.openAs(me, '/health');
+    for (const address of addresses.filter((_, index) => index % SHARES === share)) {
+      await page.goto(address);
+      await inspect(page, address);
+    }
+  });
+}
+
+test('the gates, a sheet and a toast pass axe', async ({ app, page, world }) => {
+  await page.goto('/');
+  await app.button('Send code').click();
+  await inspect(page, 'Sign-in');
+
+  await app.openAs(await world.signIn());
+  await app.button('Continue').click();
+  await inspect(page, 'Onboarding');
+
+  const member = await world.member();
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.openAs(member, '/settings');
+  await app.button('Request data deletion').click();
+  await app.sheet.waitFor();
+  await inspect(page, 'a sheet');
+
+  await app.button('Request deletion', app.sheet).click();
+  await app.text(/^Deletion is pending/).waitFor();
+  await inspect(page, 'a toast');
+
+  await app.signIn(member.email);
+  await app.button('Keep my account').waitFor();
+  await inspect(page, 'Deletion pending');
+});
