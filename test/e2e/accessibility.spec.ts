@@ -15,16 +15,27 @@ async function inspect(page, place) {
     const faults = await page.evaluate(async (dark) => {
       await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
       // Dark differs from light in its colours alone.
-      const { violations } = await window.axe.run({ resultTypes: ['violations'], ...(dark ? { runOnly: ['cat.color'] } : { rules: { 'target-size': { enabled: true } } }) });
-      return violations.flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+      const { violations } = await window.axe.run({
+        resultTypes: ['violations'],
+        ...(dark ? { runOnly: ['cat.color'] } : { rules: { 'target-size': { enabled: true } } }),
+      });
+      return violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+      );
     }, colorScheme === 'dark');
     expect.soft(faults, `${place} in ${colorScheme}`).toEqual([]);
   }
 
   const cutOff = await page.evaluate(() => {
-    const scrollsSideways = (element) => element && (getComputedStyle(element).overflowX === 'auto' && element.scrollHeight <= element.clientHeight || scrollsSideways(element.parentElement));
+    const scrollsSideways = (element) =>
+      element &&
+      ((getComputedStyle(element).overflowX === 'auto' &&
+        element.scrollHeight <= element.clientHeight) ||
+        scrollsSideways(element.parentElement));
     return [...document.querySelectorAll('[dir=auto]')]
-      .filter((text) => text.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(text))
+      .filter(
+        (text) => text.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(text),
+      )
       .map((text) => text.textContent);
   });
   expect.soft(cutOff, `${place} at 320 wide`).toEqual([]);
@@ -33,10 +44,16 @@ async function inspect(page, place) {
 const SHARES = 3;
 
 for (let share = 0; share < SHARES; share++) {
-  test(`every screen passes axe and fits 320 wide (${share + 1} of ${SHARES})`, async ({ app, page, world }) => {
+  test(`every screen passes axe and fits 320 wide (${share + 1} of ${SHARES})`, async ({
+    app,
+    page,
+    world,
+  }) => {
     test.slow();
     const { me, addresses } = await furnishEveryScreen(world);
-    const routes = readdirSync('app/src/app', { recursive: true }).filter((file) => /(?<!_layout|sign-in)\.tsx?$/.test(file));
+    const routes = readdirSync('app/src/app', { recursive: true }).filter((file) =>
+      /(?<!_layout|sign-in)\.tsx?$/.test(file),
+    );
     expect(addresses, 'a new screen needs its address in screens.ts').toHaveLength(routes.length);
 
     await app.openAs(me, '/health');

@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { explainOffline, isOnline } from '@/device/online';
 import { PullToRefresh } from '@/device/PullToRefresh';
 import { Awaiting } from './Awaiting';
+import { Button } from './Button';
 import { layout } from './layout';
 import type { SkeletonShape } from './Skeleton';
 import { useColors } from './theme';
@@ -65,6 +66,8 @@ interface Props<Item> extends ListContent<Item> {
   headerQuery?: UseQueryResult;
   /** Follows the last item. */
   footer?: ReactElement;
+  /** Ends the screen. So that it can be reached, further pages wait for a tap. */
+  ending?: ReactElement;
   /** When it changes, the list goes back to its top. */
   topic?: string;
 }
@@ -77,6 +80,7 @@ export function PagedList<Item>({
   header,
   headerQuery,
   footer,
+  ending,
   topic,
 }: Props<Item>): ReactNode {
   const { isFetching, isFetchNextPageError, fetchNextPage } = query;
@@ -116,6 +120,17 @@ export function PagedList<Item>({
     isPaused: query.isPaused,
     refetch: fetchNextPage,
   };
+  const more = ending ? (
+    <Button
+      label="Show more"
+      kind="quiet"
+      needsNetwork
+      onPress={fetchNextPage}
+      style={layout.section}
+    />
+  ) : (
+    <Awaiting query={nextPage} shape={rows.shape} count={1} />
+  );
   return (
     <PullToRefresh
       refreshing={refreshing}
@@ -133,13 +148,12 @@ export function PagedList<Item>({
         ListHeaderComponent={header}
         ListEmptyComponent={awaited ? <Awaiting query={awaited} shape={rows.shape} /> : empty}
         ListFooterComponent={
-          hasNextPage ? (
-            <Awaiting query={nextPage} shape={rows.shape} count={1} />
-          ) : lines.length > 0 ? (
-            footer
-          ) : null
+          <>
+            {hasNextPage ? more : lines.length > 0 && footer}
+            {!awaited && ending}
+          </>
         }
-        onEndReached={() => void loadMore()}
+        onEndReached={ending ? undefined : () => void loadMore()}
         onEndReachedThreshold={1}
         refreshing={refreshing}
         onRefresh={refresh}

@@ -57,7 +57,8 @@ export function Screen({
                 level={1}
                 variant={isRoot ? 'display' : 'heading'}
                 numberOfLines={1}
-                style={untitled ? styles.unseen : isRoot && styles.largeTitle}
+                unseen={untitled}
+                style={isRoot && !untitled && styles.largeTitle}
               >
                 {title}
               </Text>
@@ -82,5 +83,4 @@ const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
   emptyBar: { minHeight: space.l },
   largeTitle: { paddingHorizontal: space.m, paddingTop: space.xs },
-  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 }));

@@ -10,6 +10,8 @@ interface Props extends TextProps {
   level?: 1 | 2;
   bold?: boolean;
   centred?: boolean;
+  /** For screen readers alone. */
+  unseen?: boolean;
 }
 
 export function Text({
@@ -18,6 +20,7 @@ export function Text({
   level,
   bold,
   centred,
+  unseen,
   style,
   ...props
 }: Props): ReactNode {
@@ -26,7 +29,14 @@ export function Text({
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[styles[variant], tones[tone], bold && styles.bold, centred && styles.centred, style]}
+      style={[
+        styles[variant],
+        tones[tone],
+        bold && styles.bold,
+        centred && styles.centred,
+        unseen && styles.unseen,
+        style,
+      ]}
     />
   );
 }
@@ -35,6 +45,7 @@ const styles = StyleSheet.create({
   ...TYPE,
   bold: { fontWeight: '600' },
   centred: { textAlign: 'center' },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 });
 
 const useTones = themedStyles((colors) => ({

@@ -10,6 +10,7 @@ import { LockIcon } from '@/ui/icons';
 import { useContentWidth } from '@/ui/layout';
 import type { RowKind } from '@/ui/PagedList';
 import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 
 const keyOf = ({ work, artist }: ArchiveEntry): string => (work ?? artist)?.id ?? '';
@@ -30,15 +31,15 @@ const Tile = memo(function Tile({
   if (!work) return null;
   const onlyMe = visibility === 'private';
   return (
-    <Tappable
-      href={`/works/${work.id}`}
-      aria-label={dotted(
-        work.title,
-        describeWork(work),
-        rating ? describeRating(rating) : null,
-        onlyMe && 'Only me',
-      )}
-    >
+    <Tappable href={`/works/${work.id}`}>
+      <Text unseen>
+        {dotted(
+          work.title,
+          describeWork(work),
+          rating ? describeRating(rating) : null,
+          onlyMe && 'Only me',
+        )}
+      </Text>
       <Cover work={work} width={width} />
       <View aria-hidden style={styles.marks}>
         {rating ? <Stars rating={rating} size={11} /> : null}

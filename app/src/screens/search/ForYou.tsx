@@ -1,9 +1,10 @@
 import type { WorkType } from '@taste-archive/contract';
 import { memo, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ListRow } from '@/components/list/ListRow';
 import { SuggestedPersonRow } from '@/components/person/PersonRow';
 import { TYPE_FILTERS } from '@/components/words';
+import { WorkShelf } from '@/components/work/WorkShelf';
 import { useReply } from '@/data/queries';
 import { Awaiting } from '@/ui/Awaiting';
 import { ChipChoice } from '@/ui/ChipChoice';
@@ -11,7 +12,6 @@ import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { SectionTitle } from '@/ui/SectionTitle';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/tokens';
 import { RecommendedWork } from './RecommendedWork';
 
 // Few enough that the people below them are found.
@@ -34,11 +34,11 @@ export const ForYou = memo(function ForYou(): ReactNode {
           action={{ label: 'Add a work', kind: 'quiet', href: '/works/new' }}
         />
       )}
-      <ScrollView key={type} horizontal style={styles.strip} contentContainerStyle={styles.works}>
+      <WorkShelf key={type}>
         {works?.map((recommendation) => (
           <RecommendedWork key={recommendation.work.id} {...recommendation} />
         ))}
-      </ScrollView>
+      </WorkShelf>
       {basis === 'popular' && (
         <Text variant="small" tone="muted" style={layout.gutter}>
           Like or rate a few works, and this row will follow your taste.
@@ -56,9 +56,4 @@ export const ForYou = memo(function ForYou(): ReactNode {
       ))}
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  works: { gap: space.m, paddingHorizontal: space.l, paddingTop: space.xs },
 });

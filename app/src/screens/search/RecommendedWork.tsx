@@ -1,19 +1,13 @@
 import type { Recommendation } from '@taste-archive/contract';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Cover } from '@/components/cover/Cover';
-import { describeWork } from '@/components/words';
+import { ShelvedWork } from '@/components/work/WorkShelf';
 import { archiveWork, unarchiveWork } from '@/data/writes/archive';
 import { setDismissed } from '@/data/writes/works';
 import { showToast } from '@/device/toast';
 import { Chip } from '@/ui/Chip';
 import { IconButton } from '@/ui/IconButton';
 import { XIcon } from '@/ui/icons';
-import { Tappable } from '@/ui/Tappable';
-import { Text } from '@/ui/Text';
-import { space } from '@/ui/tokens';
-
-const WIDTH = 108;
 
 export const RecommendedWork = memo(function RecommendedWork({
   work,
@@ -36,31 +30,13 @@ export const RecommendedWork = memo(function RecommendedWork({
   }
 
   return (
-    <View role="group" aria-label={work.title} style={styles.tile}>
-      <Tappable
-        href={`/works/${work.id}`}
-        aria-label={`${work.title}, ${describeWork(work)}. ${reason}`}
-        style={styles.link}
-      >
-        <View style={styles.shelf}>
-          <Cover work={work} width={WIDTH} />
-        </View>
-        <Text variant="small" tone="muted" numberOfLines={3} style={styles.reason}>
-          {reason}
-        </Text>
-      </Tappable>
+    <ShelvedWork work={work} reason={reason}>
       <View style={styles.actions}>
         <Chip label="Later" selected={work.archived !== null} onPress={keepForLater} />
         <IconButton label="Not for me" glyph={XIcon} size={18} tone="muted" onPress={dismiss} />
       </View>
-    </View>
+    </ShelvedWork>
   );
 });
 
-const styles = StyleSheet.create({
-  tile: { width: WIDTH, justifyContent: 'space-between' },
-  link: { gap: space.xs },
-  shelf: { height: WIDTH * 1.5, justifyContent: 'flex-end' },
-  reason: { fontSize: 12, lineHeight: 16 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap' },
-});
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', flexWrap: 'wrap' } });

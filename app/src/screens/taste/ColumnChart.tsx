@@ -36,13 +36,10 @@ export function ColumnChart({ title, columns }: { title: string; columns: Column
       <SectionTitle>{title}</SectionTitle>
       <View style={styles.chart}>
         {columns.map((column) => (
-          <Tappable
-            key={column.name}
-            href={column.href}
-            aria-label={describe(column)}
-            style={styles.column}
-          >
+          <Tappable key={column.name} href={column.href} style={styles.column}>
+            <Text unseen>{describe(column)}</Text>
             <Text
+              aria-hidden
               variant="caption"
               tone="muted"
               centred
@@ -59,7 +56,7 @@ export function ColumnChart({ title, columns }: { title: string; columns: Column
                 />
               ))}
             </View>
-            <Text variant="caption" centred maxFontSizeMultiplier={1.2}>
+            <Text aria-hidden variant="caption" centred maxFontSizeMultiplier={1.2}>
               {column.mark}
             </Text>
           </Tappable>

@@ -1,0 +1,49 @@
+import type { Recommendation } from '@taste-archive/contract';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
+import { Cover } from '../cover/Cover';
+import { describeWork } from '../words';
+
+const WIDTH = 108;
+
+/** A row of suggested works that scrolls sideways. */
+export function WorkShelf({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView horizontal style={styles.shelf} contentContainerStyle={styles.works}>
+      {children}
+    </ScrollView>
+  );
+}
+
+export function ShelvedWork({
+  work,
+  reason,
+  children,
+}: Recommendation & { children?: ReactNode }): ReactNode {
+  return (
+    <View role="group" aria-label={work.title} style={styles.tile}>
+      <Tappable href={`/works/${work.id}`} style={styles.link}>
+        <Text unseen>{`${work.title}, ${describeWork(work)}.`}</Text>
+        <View style={styles.cover}>
+          <Cover work={work} width={WIDTH} />
+        </View>
+        <Text variant="small" tone="muted" numberOfLines={3} style={styles.reason}>
+          {reason}
+        </Text>
+      </Tappable>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelf: { flexGrow: 0 },
+  works: { gap: space.m, paddingHorizontal: space.l, paddingTop: space.xs },
+  tile: { width: WIDTH, justifyContent: 'space-between' },
+  link: { gap: space.xs },
+  cover: { height: WIDTH * 1.5, justifyContent: 'flex-end' },
+  reason: { fontSize: 12, lineHeight: 16 },
+});
