@@ -33,8 +33,7 @@ async function recommend(db: Queries, type: WorkType | undefined, now: Date): Pr
   let row = basis === 'taste' ? picks : [];
   if (row.length < ROW_LENGTH) row = fillUp(row, await readPopular(db, typesOf(type), now));
 
-  // Until a member has liked enough works, those picked for them stand for their taste.
-  const typical = [...signals.works, ...picks].slice(0, ROW_LENGTH).map(({ id }) => id);
+  const typical = [...signals.works, ...picks].map(({ id }) => id);
   return {
     basis,
     works: await readCards(db, row),

@@ -7,7 +7,7 @@ import type { Signals } from './signals';
 // Where to look for a member, so that a request reads no more of a large catalog than of a small one.
 
 const ARTISTS = 14;
-const SHELVES = 32;
+const SHELVES = 36;
 const WORKS_FROM_SHELVES = 70;
 /** What a liked work gives to its genre's shelf for another type, or for another script. */
 const STEP_ASIDE = 0.25;
@@ -79,8 +79,7 @@ export function shelvesFor(
     }
   }
 
-  // Until the first like, every favourite genre has its shelves.
-  const shelves = strongest(leads, works.length ? SHELVES * effort(trust) : Infinity);
+  const shelves = strongest(leads, SHELVES * effort(trust));
   const total = sumBy(shelves, ({ weight }) => weight);
   return shelves.map(({ genre, type, scripts, weight }) => ({
     genre,

@@ -51,7 +51,7 @@ function sameOrigin(one: Traits, other: Traits): number {
 const closeness = (gap: number, halfway: number, floor: number): number =>
   floor + (1 - floor) / (1 + (gap / halfway) ** 2);
 
-/** Up to 1, for works of one place, time and renown. It tells apart those that share genres. */
+/** 1 for works of one place and time, unless `other` is the better known. Genres cannot tell this. */
 export const sameScene = (one: Traits, other: Traits): number =>
   sameOrigin(one, other) *
   // An album is not political or experimental in the way that a story is.

@@ -27,7 +27,7 @@ export interface Link {
 }
 
 /** A candidate beside the member's liked works. */
-export interface Compared {
+interface Compared {
   work: Candidate;
   vector: GenreVector;
   likenesses: { liked: LikedWork; scene: number; likeness: number }[];
@@ -90,7 +90,7 @@ const byFavouriteGenre: Linker = ({ genres, works }, { work, vector }) => {
     kind: 'genre',
     signal: shared[0],
     strength: (FAVOURITE_GENRE * share) / Math.min(1 + works.length, 6),
-    reasons: () => becauseOfGenres(shared, work),
+    reasons: () => becauseOfGenres(shared),
   };
 };
 

@@ -13,7 +13,7 @@ const LISTS = raw('6');
 const holders = sampleAroundViewer(
   sql`SELECT list_id FROM list_items WHERE work_id = wanted`,
   sql`list_id`,
-  raw('8'),
+  raw('5'),
 );
 
 /** Others' lists that hold many of these works for their length, and something new to the viewer. */

@@ -8,6 +8,7 @@ import { tasteMatches } from '../taste/match';
 import { sampleAroundViewer } from './sample';
 import type { Signals } from './signals';
 
+const WORKS = 20;
 const LATEST_POSTS = raw('2000');
 const LATEST_POSTS_BY_STRANGERS = raw('100');
 /** Loving a work that was only picked for the viewer counts this much of loving one that they like. */
@@ -37,7 +38,7 @@ export async function readSuggestedPeople(
       SELECT author_id, sum(CASE WHEN place <= ${works.length} THEN 1 ELSE ${PICKED}::real END) AS score
       FROM (
         SELECT DISTINCT author_id, place
-        FROM unnest(${workIds}::uuid[]) WITH ORDINALITY typical (wanted, place), LATERAL ${raters} p
+        FROM unnest(${workIds.slice(0, WORKS)}::uuid[]) WITH ORDINALITY typical (wanted, place), LATERAL ${raters} p
         WHERE rating >= 4) loves
       WHERE ${byStranger} GROUP BY author_id),
     active AS (

@@ -22,7 +22,7 @@ export function recordsOfWeek(now: Date, limit: Sql): Sql {
      WHERE visibility = 'public' AND shelf <> 'artists' AND ${latest}))`;
 }
 
-/** In mixed types. It needs nothing from the job, so it stands in when other queries fail. */
+/** Mixes the types. It needs nothing from the job, so it stands in when other queries fail. */
 export async function readCatalogPopular(db: Queries, types: WorkType[]): Promise<Offer[]> {
   const works = await db.all<Pick<Traits, 'id' | 'type' | 'popularity'>>(sql`
     SELECT w.* FROM unnest(${types}::text[]) wanted, LATERAL (

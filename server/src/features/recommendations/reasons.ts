@@ -38,10 +38,10 @@ export const becauseOfCredit = (name: string, role: string): Wordings => [
   `Also ${role === 'cast' ? 'with' : 'by'} ${name}`,
 ];
 
-export const becauseOfGenres = ([genre = '', second]: string[], { type }: Traits): Wordings =>
-  second
-    ? [`${genreLabel(genre)} and ${second}, two of your genres`]
-    : [
-        `${genreLabel(genre)} is one of your genres`,
-        `${genreLabel(NOUNS[type])} in a genre you picked: ${genre}`,
-      ];
+export function becauseOfGenres(genres: string[]): Wordings {
+  const names = genres.slice(0, 2).join(' and ');
+  return [
+    `${genreLabel(names)} ${genres.length > 1 ? 'are two' : 'is one'} of your genres`,
+    `Because you picked ${names}`,
+  ];
+}

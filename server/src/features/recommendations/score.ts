@@ -5,6 +5,7 @@ import { sameScene } from './likeness';
 import { CATALOG_LINKERS, COMMUNITY_LINKERS, type Link } from './links';
 import type { Signals } from './signals';
 
+const COMMUNITY = 1.5;
 /** A larger community gives larger sums. Past this one they are scaled back. */
 const STRONG_NEARBY = 0.2;
 
@@ -37,7 +38,8 @@ export function scoreCandidates(signals: Signals, candidates: Candidate[]): Scor
     const renown = 0.3 + (0.7 * work.popularity) / 100;
     const links = [
       ...weigh(CATALOG_LINKERS, (1 - trust) * renown),
-      ...weigh(COMMUNITY_LINKERS, (trust * (1 + fit)) / mostNearby),
+      // Among few members, two works can meet by chance, so there the catalog has to agree.
+      ...weigh(COMMUNITY_LINKERS, (COMMUNITY * trust * (trust ** 2 + fit)) / mostNearby),
     ];
     // A known name explains more than a likeness does.
     const link = maxBy(links, ({ kind, strength }) => (kind === 'artist' ? 2 : 1) * strength);

@@ -16,7 +16,7 @@ const MOST_TRUST = 0.9;
 /** With this many members behind each liked work, the community gets half of the most trust. */
 const MEMBERS_FOR_HALF_TRUST = 8;
 
-export interface Named {
+interface Named {
   id: string;
   name: string;
 }
