@@ -46,7 +46,8 @@ CREATE TABLE import_titles (
   subject uuid GENERATED ALWAYS AS (coalesce(work_id, stand_in)) STORED,
   PRIMARY KEY (import_id, number)
 );
-CREATE INDEX import_titles_waiting ON import_titles (import_id, subject) WHERE facts IS NOT NULL;
+CREATE INDEX import_titles_waiting ON import_titles (import_id, subject, number)
+  WHERE facts IS NOT NULL;
 
 CREATE TABLE import_lists (
   import_id uuid NOT NULL REFERENCES imports ON DELETE CASCADE,

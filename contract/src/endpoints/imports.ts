@@ -54,6 +54,7 @@ export const ImportTitle = z.object({
   outcome: MatchOutcome,
   /** What it was matched to, or what the member picked. With null, it is added as a new work. */
   work: Work.nullable(),
+  /** A match whose year is one off has its own work here, so that the member can turn it down. */
   candidates: z.array(Work),
 });
 export type ImportTitle = z.infer<typeof ImportTitle>;
@@ -81,12 +82,12 @@ export const importEndpoints = {
   'GET /imports/:id': { summary: 'One import, with its progress and totals.', reply: Import },
   'DELETE /imports/:id': { summary: 'Discard an import that has no records in your account.' },
   'GET /imports/:id/titles': {
-    summary: "The file's works, by how they matched.",
+    summary: "The file's works, by how they matched. Those with candidates come first.",
     query: PageQuery.extend({ outcome: MatchOutcome }),
     reply: pageOf(ImportTitle),
   },
   'PUT /imports/:id/titles/:titleId': {
-    summary: 'Pick one of the candidates for an unsure title, or null to add it as a new work.',
+    summary: 'Pick one of a title’s candidates, or null to add it as a new work.',
     body: z.object({ workId: Id.nullable() }),
   },
   'GET /imports/:id/skipped': {

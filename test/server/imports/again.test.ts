@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { goodreads, imdb, letterboxd, rym, zip } from '../../support/export-files';
 import { openWorld } from '../world';
@@ -53,6 +54,13 @@ test('an older export after a newer one undoes nothing, and nothing goes back to
   const before = await everything(member);
   await member.bring(older);
   expect(await everything(member)).toEqual(before);
+});
+
+test('a book with only an undated review does not go back to Later either', async () => {
+  const member = await importer(world);
+  await member.bring(goodreads({ Title: 'Elm', 'My Review': 'Fine' }));
+  await member.bring(goodreads({ Title: 'Elm', 'Exclusive Shelf': 'to-read' }));
+  expect(await member.shelf()).toEqual([]);
 });
 
 test('a newer export adds only what is new, and its Undo takes only that away', async () => {
@@ -168,4 +176,54 @@ test('a rating given since never lands on a private note', async () => {
   expect(
     (await member.posts()).map(({ rating, visibility }) => `${rating} ${visibility}`).sort(),
   ).toEqual(['3 public', 'null private']);
+});
+
+test('any files, in any order, add what their previews say, once, and can all be undone', async () => {
+  const Name = fc.constantFrom('Tide', 'TIDE', 'Fog');
+  const some = (fields) => fc.array(fc.record({ Name, ...fields }), { maxLength: 3 });
+  const Rating = fc.constantFrom('', 2, 4);
+  const file = fc
+    .tuple(
+      some({
+        Rating,
+        Review: fc.constantFrom('', 'Yes', 'No'),
+        'Watched Date': fc.constantFrom('', '2020-01-01', '2021-01-01'),
+      }),
+      some({ Rating }),
+      some({}),
+      some({}),
+    )
+    .map(([reviewed, rated, wanted, listed]) => ({
+      'reviews.csv': reviews(...reviewed),
+      'ratings.csv': ratings(...rated),
+      'watchlist.csv': films(...wanted),
+      'lists/sea.csv': list({ Name: 'Sea' }, listed),
+    }));
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.tuple(file, file, file),
+      fc.shuffledSubarray([0, 1, 2], { minLength: 3 }),
+      async (files, undoOrder) => {
+        const member = await importer(world);
+        const imports = [];
+        for (const tables of files) {
+          const preview = await member.preview(zip(tables));
+          expect((await member.apply(preview)).summary).toEqual(preview.summary);
+          imports.push(preview);
+        }
+        const added = (kind) =>
+          imports.reduce((sum, { summary }) => sum + summary.records[kind], 0);
+        expect((await everything(member)).map(({ length }) => length)).toEqual(
+          Object.keys(NO_RECORDS).map(added),
+        );
+        for (const tables of files)
+          expect((await member.preview(zip(tables))).summary.records).toEqual(NO_RECORDS);
+
+        for (const index of undoOrder) await member.undo(imports[index]);
+        expect(await everything(member)).toEqual([[], [], []]);
+      },
+    ),
+    { seed: 6, numRuns: 5 },
+  );
 });

@@ -13,8 +13,6 @@ import { importer, NO_RECORDS } from './importer';
 
 const world = await openWorld();
 const download = (member) => member.call('GET /me/export');
-const readJson = async (member) =>
-  JSON.parse(String((await unzip(await download(member)))['taste-archive.json']));
 const rowsOf = (file) => parse(file, { columns: true });
 
 test('importing an export into an empty account gives the same posts, lists and archive', async () => {
@@ -121,7 +119,7 @@ test('version 1, from another server, still imports, and is still what is writte
   const member = await importer(world);
   await member.bring(file, 'public');
 
-  const exported = await readJson(member);
+  const exported = await member.exported();
   expect(exported.posts[0].work).toMatchObject({
     id: film.id,
     externalIds: { imdb: ['tt0000019'] },
@@ -146,6 +144,17 @@ test('version 1, from another server, still imports, and is still what is writte
       (key, value) => OURS_ALONE.includes(key) || value,
     );
   expect(portable(exported)).toEqual(portable(JSON.parse(String(file))));
+});
+
+test('what was added to a list after it went private is never published', async () => {
+  const [from, to] = [await world.member(), await importer(world)];
+  const [open, secret] = await world.works(2);
+  const params = { id: (await from.list([open])).id };
+  const first = await to.bring(download(from));
+  await from.call('PATCH /lists/:id', { params, body: { visibility: 'private' } });
+  await from.call('POST /lists/:id/items', { params, body: { workId: secret.id } });
+  for (const done of [first, await to.bring(download(from))]) await to.publish(done);
+  expect(await to.lists(from)).toMatchObject([{ items: [{ work: { id: open.id } }] }]);
 });
 
 test('it holds all that the member made, private or out of their sight, and nothing of others', async () => {

@@ -63,6 +63,16 @@ test('the sections of our own export can come in any order', async () => {
   expect(await read(JSON.stringify(reversed))).toMatchObject({ lists, rowCount, skipped: [] });
 });
 
+test.each([
+  ['<blockquote>Said</blockquote>Yes', '> Said\n\nYes'],
+  ['<div><p>One</p><p>Two</p></div>', 'One\n\nTwo'],
+  ['<h2>Title</h2>It&#39;s <i>so <sigh> 1 < 2\n\nOh', "Title\n\nIt's so <sigh> 1 < 2\n\nOh"],
+  ['R&D  <a joke>', 'R&D  <a joke>'],
+])('the review %j is plain text', async (Review, body) => {
+  const { titles } = await read(letterboxd.reviews({ Name: 'Tide', Review }));
+  expect(titles[0].facts.verdicts).toMatchObject([{ body }]);
+});
+
 test('a column that is not needed can be dropped', async () => {
   const { titles } = await read('Const,Your Rating,Title,Title Type\ntt0000001,7,Moor,movie\n');
   expect(titles).toMatchObject([{ facts: { verdicts: [{ rating: 3.5 }] } }]);

@@ -1,4 +1,5 @@
 import { fileForm } from '../../support/client';
+import { unzip } from '../../support/export-files';
 import type { World } from '../../support/world';
 
 /** A new member who imports. The jobs run when asked, so that a test can act in between. */
@@ -63,6 +64,8 @@ export async function importer(world: World) {
       readAll('GET /imports/:id/titles', { params: { id }, query: { outcome } }),
     skipped: ({ id }) => readAll('GET /imports/:id/skipped', { params: { id } }),
     edit: ({ id }, body) => call('PATCH /posts/:id', { params: { id }, body }),
+    exported: async () =>
+      JSON.parse(String((await unzip(await call('GET /me/export')))['taste-archive.json'])),
     posts,
     archive,
     lists,

@@ -239,3 +239,19 @@ test("a file's text is kept only until it is applied, or for a week", async () =
   expect(await copies()).toBe(0);
   expect(await member.readAll('GET /imports')).toEqual([done]);
 });
+
+test('erasing a member takes their imports along, and a job of theirs then adds nothing', async () => {
+  const member = await importer(world);
+  await member.bring(books());
+  const { id } = await member.preview(books('Late'));
+  await member.call('POST /imports/:id/apply', { params: { id }, body: {} });
+  await member.call('POST /me/deletion');
+  world.clock.advance(31 * DAY);
+  await world.runJob('erase');
+  await member.runJob('apply-import', { id });
+  expect(
+    await world.db.all(sql`
+      SELECT FROM imports WHERE user_id = ${member.id}
+      UNION ALL SELECT FROM posts WHERE author_id = ${member.id}`),
+  ).toEqual([]);
+});

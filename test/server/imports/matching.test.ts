@@ -84,6 +84,16 @@ test('a year that is one off does not take the work that another row names exact
   expect(await previewer.titles(preview, 'matched')).toMatchObject([{ year: 2014 }]);
 });
 
+test('a match whose year is one off comes first, and can be turned down', async () => {
+  const member = await importer(world);
+  const preview = await member.preview(rated(['Dune', 2021], ['Festival Cut', 2013]));
+  const [arguable, sure] = await member.titles(preview, 'matched');
+  expect([ids(arguable.candidates), sure.candidates]).toEqual([[festival.id], []]);
+  await pick(member, preview, arguable, null);
+  await member.apply(preview);
+  expect((await member.posts()).map(({ work }) => work.releaseYear).sort()).toEqual([2013, 2021]);
+});
+
 test('a pick corrects the preview, is applied, and is remembered for its member alone', async () => {
   const member = await importer(world);
   await member.save(twinB, 'liked');

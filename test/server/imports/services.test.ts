@@ -1,3 +1,4 @@
+import { LIMITS } from '@taste-archive/contract';
 import { expect, test } from 'vitest';
 import { goodreads, imdb, letterboxd, rym, storygraph, zip } from '../../support/export-files';
 import { openWorld } from '../world';
@@ -218,7 +219,24 @@ test('Rate Your Music: entities, stray spaces, and 0 for unrated', async () => {
   expect(await member.shelf()).toEqual(['Shore: later']);
 });
 
-test('long text is kept whole and can be edited, and a long list becomes parts', async () => {
+test('the longest names that a file may hold can be stored and indexed', async () => {
+  const member = await importer(world);
+  const hangul = (length) =>
+    Array.from({ length }, (_, at) =>
+      String.fromCharCode(0xac00 + ((at * at * 7919) % 11172)),
+    ).join('');
+  const [Name, listName] = [hangul(LIMITS.importedName), hangul(LIMITS.storedText)];
+  await member.bring(
+    list({ Name: listName, Description: listName.replace(/(...)./g, '$1 ') }, [{ Name }]),
+  );
+  await member.bring(goodreads({ Title: Name, Author: Name, 'My Rating': 1 }));
+  expect(await member.lists()).toMatchObject([
+    { title: listName, items: [{ work: { title: Name } }] },
+  ]);
+  expect(await member.posts()).toMatchObject([{ work: { creator: Name } }]);
+});
+
+test('long text is kept whole and can be edited, and a long list becomes parts that export in order', async () => {
   const member = await importer(world);
   const long = 'word '.repeat(3000).trim();
   const names = Array.from({ length: 502 }, (_, index) => `Reel ${index}`);
@@ -241,4 +259,8 @@ test('long text is kept whole and can be edited, and a long list becomes parts',
     { title: 'All (part 2)', itemCount: 2 },
   ]);
   expect(parts.flatMap(({ items }) => titlesOf(items))).toEqual(names);
+
+  const { listItems } = await member.exported();
+  const itemsOf = ({ id }) => listItems.filter(({ listId }) => listId === id);
+  expect(titlesOf(parts.flatMap(itemsOf))).toEqual(names);
 });

@@ -16,21 +16,23 @@ const filmCells = ({ externalIds, title, year, creators }: ExportedWork): Cell[]
   creators.join(', '),
 ];
 
-function* inParts(name: string, columns: string[], rows: Cell[][]): Generator<ExportFile> {
-  let lines = rows.map(csvLine);
-  for (let part = 1; lines.length; part++) {
-    const header = csvLine(columns);
-    let bytes = header.length;
-    const over = lines.findIndex(
-      (line, at) => (bytes += Buffer.byteLength(line)) > MAX_BYTES && at,
-    );
-    const count = over === -1 ? lines.length : over;
-    yield {
-      path: `letterboxd/${name}${part > 1 ? `-${part}` : ''}.csv`,
-      content: [header + lines.slice(0, count).join('')],
-    };
-    lines = lines.slice(count);
+/** Each part takes its lines as it is read, so it must be read before the next is asked for. */
+function* inParts(name: string, columns: string[], rows: Iterator<Cell[]>): Generator<ExportFile> {
+  const header = csvLine(columns);
+  let row = rows.next();
+
+  function* lines(): Generator<string> {
+    yield header;
+    for (let bytes = 0; !row.done; row = rows.next()) {
+      const line = csvLine(row.value);
+      const size = Buffer.byteLength(line);
+      if (bytes && header.length + bytes + size > MAX_BYTES) return;
+      bytes += size;
+      yield line;
+    }
   }
+  for (let part = 1; !row.done; part++)
+    yield { path: `letterboxd/${name}${part > 1 ? `-${part}` : ''}.csv`, content: lines() };
 }
 
 type Viewing = Partial<ExportedPost> & Pick<ExportedPost, 'visibility'>;
@@ -46,23 +48,21 @@ function viewingsOf({ posts, entry }: WorkRecords): Viewing[] {
   return sortBy(viewings, [({ consumedOn }) => consumedOn ?? 'undated']);
 }
 
-/** What is "Only me" has a file of its own, since Letterboxd would show it to everyone. */
-export function* letterboxdFiles(films: WorkRecords[]): Generator<ExportFile> {
-  const diary: Record<Viewing['visibility'], Cell[][]> = { public: [], private: [] };
+function* diaryRows(films: WorkRecords[], wanted: Viewing['visibility']): Generator<Cell[]> {
   for (const film of films) {
-    for (const [index, { visibility, rating, consumedOn, body = null }] of viewingsOf(
-      film,
-    ).entries()) {
+    for (const [index, viewing] of viewingsOf(film).entries()) {
+      const { visibility, rating, consumedOn, body = null } = viewing;
       const rewatch = consumedOn && index ? 'true' : '';
-      diary[visibility].push([...filmCells(film.work), rating, consumedOn, rewatch, asHtml(body)]);
+      if (visibility === wanted)
+        yield [...filmCells(film.work), rating, consumedOn, rewatch, asHtml(body)];
     }
   }
+}
+
+/** What is "Only me" has a file of its own, since Letterboxd would show it to everyone. */
+export function* letterboxdFiles(films: WorkRecords[]): Generator<ExportFile> {
   const later = films.filter(({ entry }) => entry?.kind === 'later');
-  yield* inParts('diary', DIARY_COLUMNS, diary.public);
-  yield* inParts('diary-only-me', DIARY_COLUMNS, diary.private);
-  yield* inParts(
-    'watchlist',
-    FILM_COLUMNS,
-    later.map(({ work }) => filmCells(work)),
-  );
+  yield* inParts('diary', DIARY_COLUMNS, diaryRows(films, 'public'));
+  yield* inParts('diary-only-me', DIARY_COLUMNS, diaryRows(films, 'private'));
+  yield* inParts('watchlist', FILM_COLUMNS, later.map(({ work }) => filmCells(work)).values());
 }

@@ -63,8 +63,8 @@ export const recordSections = (
     order: {
       direction: 'ASC',
       keys: [
-        ['list_id', 'uuid'],
-        ['position', 'integer'],
+        ['r.list_id', 'uuid'],
+        ['r.position', 'integer'],
       ],
     },
   },
@@ -110,7 +110,7 @@ export const contributionSections = (userId: string): Record<string, Section> =>
   },
 });
 
-/** A page at a time, so that a slow download holds neither memory nor a connection. */
+/** A page at a time, so that a slow download holds no connection. */
 export async function* readSection<Item>(db: Queries, section: Section): AsyncGenerator<Item[]> {
   let cursor: string | undefined;
   do {

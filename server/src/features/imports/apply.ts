@@ -1,6 +1,5 @@
 import { sql } from '../../db/sql';
-import { VIEWER } from '../../db/visibility';
-import { readWaitingLists } from './records/list-parts';
+import { readWaitingLists, type WaitingList } from './records/list-parts';
 import { placeLists } from './records/lists';
 import {
   addTally,
@@ -13,9 +12,12 @@ import {
 } from './records/plan';
 import type { Subject } from './records/subjects';
 import { findArtists, settleWorks } from './records/targets';
-import type { Run } from './run';
+import { reusePlans, type Run } from './run';
 
 const LISTS_PER_STEP = 50;
+
+const nextLists = async (run: Run): Promise<WaitingList[]> =>
+  [...(await readWaitingLists(run)).values()].slice(0, LISTS_PER_STEP);
 
 async function addRecords(run: Run, subjects: Subject[]): Promise<Partial<Tally>> {
   const plan = await makePlan(run, subjects, await readWaitingLists(run));
@@ -33,10 +35,13 @@ async function applyNext(run: Run): Promise<Partial<Tally>> {
     return addRecords(run, subjectsOf(await settleWorks(run, titles)));
   }
 
-  // Locks them, so that none changes its size or visibility before items are added to it.
-  await db.run(sql`UPDATE lists SET updated_at = updated_at WHERE owner_id = ${VIEWER}`);
-  const lists = [...(await readWaitingLists(run)).values()].slice(0, LISTS_PER_STEP);
-  if (lists.length) return { lists: await placeLists(run, lists) };
+  const lists = await nextLists(run);
+  if (lists.length) {
+    // Locks the lists that will get items, and only then asks how long and how public they are.
+    const partIds = lists.flatMap(({ parts }) => parts.map((part) => part.id));
+    await db.run(sql`UPDATE lists SET updated_at = updated_at WHERE id = ANY (${partIds})`);
+    return { lists: await placeLists(run, await nextLists(run)) };
+  }
 
   const artists = await findArtists(run);
   await artists.addMissing();
@@ -49,6 +54,7 @@ async function applyNext(run: Run): Promise<Partial<Tally>> {
  * waiting in the transaction that adds its records, so after a crash nothing is lost or doubled.
  */
 export async function applyStep(run: Run, added: Tally): Promise<void> {
+  await reusePlans(run.db);
   const tally = addTally(added, await applyNext(run));
   await run.db.run(sql`UPDATE imports SET added = ${tally}, failures = 0 WHERE id = ${run.id}`);
 }

@@ -15,6 +15,10 @@ import { NOTHING } from './records/plan';
 import { stage } from './stage';
 
 const IN_FILE_ORDER: Order = { direction: 'ASC', keys: [['number', 'integer']] };
+const PICKABLE_FIRST: Order = {
+  direction: 'ASC',
+  keys: [["(candidates = '{}')::integer", 'integer'], ...IN_FILE_ORDER.keys],
+};
 
 const titleCard = sql`json_build_object(
   'id', t.id, 'type', t.title->'type', 'title', t.title->'title', 'year', t.title->'year',
@@ -26,7 +30,7 @@ const titleCard = sql`json_build_object(
 /** What takes longer with a longer history runs on `bulkDb`, which has no time limit. */
 export const importHandlers = (bulkDb: Queries): Handlers<typeof importEndpoints> => ({
   async 'POST /imports'({ file, db, viewer, now }) {
-    const name = excerpt(file.name);
+    const name = excerpt(file.name || 'The file');
     const history = await readHistory({ ...file, name }, now);
     return db.transaction(async (tx) => {
       const id = await stage(tx, history, name, now);
@@ -64,7 +68,7 @@ export const importHandlers = (bulkDb: Queries): Handlers<typeof importEndpoints
       item: titleCard,
       from: sql`import_titles t`,
       where: sql`import_id = ${(await readImport(db, params.id)).id} AND outcome = ${query.outcome}`,
-      order: IN_FILE_ORDER,
+      order: PICKABLE_FIRST,
       cursor: query.cursor,
     }),
 

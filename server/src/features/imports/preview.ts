@@ -58,7 +58,7 @@ export async function pick(run: Run, titleId: string, workId: string | null): Pr
   const title = await db.one<{ candidates: string[]; subjects: string[]; planned: Tally }>(sql`
     SELECT candidates, ARRAY[subject, coalesce(${workId}, stand_in)] AS subjects,
       (SELECT planned FROM imports WHERE id = import_id)
-    FROM import_titles WHERE ${thisTitle} AND outcome = 'unsure'`);
+    FROM import_titles WHERE ${thisTitle} AND candidates <> '{}'`);
   if (workId && !title.candidates.includes(workId))
     throw invalidField('workId', 'Pick one of the works offered');
 

@@ -2,14 +2,13 @@ import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
 import { VIEWER } from '../../db/visibility';
 import type { History } from './history';
-
-const BATCH_LENGTH = 2 ** 19;
+import { BATCH_BYTES } from './run';
 
 function* numberedJsonBatches(rows: object[]): Generator<string> {
   let batch = '';
   for (const [number, row] of rows.entries()) {
     batch += `,${JSON.stringify({ ...row, number })}`;
-    if (batch.length < BATCH_LENGTH && number < rows.length - 1) continue;
+    if (batch.length < BATCH_BYTES && number < rows.length - 1) continue;
     yield `[${batch.slice(1)}]`;
     batch = '';
   }

@@ -26,9 +26,9 @@ const POSTS: Kind = {
   receipts: sql`post_receipts`,
   recordId: sql`post_id`,
   strip: (importId, ids) => sql`
-    UPDATE posts p SET (rating, body, consumed_on) = (
+    UPDATE posts p SET (rating, body, spoiler, consumed_on) = (
       SELECT CASE WHEN 'rating' <> ALL (filled) THEN p.rating END,
-        CASE WHEN 'bodyHash' <> ALL (filled) THEN p.body END,
+        CASE WHEN 'bodyHash' <> ALL (filled) THEN p.body END, p.spoiler AND 'bodyHash' <> ALL (filled),
         CASE WHEN 'consumedOn' <> ALL (filled) THEN p.consumed_on END
       FROM post_receipts WHERE post_id = p.id AND import_id = ${importId})
     WHERE id = ANY (${ids}) AND import_id <> ${importId}`,

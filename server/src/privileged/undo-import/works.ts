@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit';
 import type { Queries } from '../../db/queries';
 import { sql, type Sql } from '../../db/sql';
 import { ImportPayload } from '../../features/imports/jobs';
-import { BATCH_SIZE } from '../../features/imports/run';
+import { BATCH_SIZE, reusePlans } from '../../features/imports/run';
 import type { Job } from '../../jobs/job';
 
 /** Asked again under the lock, which a new record waits for, so that nobody's record is orphaned. */
@@ -11,6 +11,7 @@ async function removeUnused(tx: Queries, table: Sql, where: Sql, uses: Sql): Pro
   const locked = await tx.all<{ id: string }>(
     sql`SELECT id FROM ${table} WHERE ${unused} ORDER BY id FOR UPDATE`,
   );
+  await reusePlans(tx);
   await tx.run(
     sql`DELETE FROM ${table} WHERE id = ANY (${locked.map(({ id }) => id)}) AND NOT EXISTS (${uses})`,
   );

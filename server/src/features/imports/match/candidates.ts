@@ -25,9 +25,13 @@ interface Lookup {
   workIds: Sql;
 }
 
+const IDS_PER_TITLE = 50;
+
 export const BY_EXTERNAL_ID: Lookup = {
   terms: ({ externalIds = {} }) =>
-    Object.entries(externalIds).flatMap(([scheme, ids]) => ids.map((id) => `${scheme} ${id}`)),
+    Object.entries(externalIds)
+      .flatMap(([scheme, ids]) => ids.map((id) => `${scheme} ${id}`))
+      .slice(0, IDS_PER_TITLE),
   workIds: sql`
     SELECT work_id FROM work_external_ids
     WHERE scheme = split_part(term, ' ', 1) AND value = split_part(term, ' ', 2)`,

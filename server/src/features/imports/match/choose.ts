@@ -1,9 +1,10 @@
 import { orderBy, uniq } from 'es-toolkit';
 import { normalise, sameNameKey } from '../../../text/normalise';
+import { keysOf } from '../../catalog/keys';
 import { creatorsDiffer, sharePerson } from '../../catalog/same-person';
 import type { Title } from '../history';
 import type { Candidate } from './candidates';
-import { creatorSpellings, spellings } from './spellings';
+import { creatorSpellings, spellings, withoutSubtitle } from './spellings';
 
 const MAX_CANDIDATES = 5;
 /** Between a festival and a wide release. Further apart, one title means two works. */
@@ -39,27 +40,30 @@ function compare(title: Wanted, work: Candidate): Likeness {
   };
 }
 
-/** How far a work of the same title is from certain: 0 is best, and undefined is no match. */
+/** What else agrees, beside the title. The least doubt wins. */
+const DOUBT = { creatorAndYear: 0, creator: 1, year: 2, yearOfSeries: 3, yearOneOff: 4 };
+
 function doubt(title: Wanted, work: Candidate): number | undefined {
   const { sameType, yearsApart, sameCreator, otherCreator, otherId } = compare(title, work);
   if (!sameType || otherCreator || otherId) return undefined;
-  if (yearsApart === 0) return sameCreator ? 0 : work.type === title.type ? 2 : 3;
+  if (work.type !== title.type) return yearsApart === 0 ? DOUBT.yearOfSeries : undefined;
+  if (yearsApart === 0) return sameCreator ? DOUBT.creatorAndYear : DOUBT.year;
   // A book's year may be that of any edition.
-  if (sameCreator && title.type === 'book') return 1;
-  if (title.yearsInFile.has(work.year) || work.type !== title.type) return undefined;
-  if (yearsApart === 1) return sameCreator ? 1 : 4;
-  return sameCreator && yearsApart === null ? 4 : undefined;
+  if (sameCreator && title.type === 'book') return DOUBT.creator;
+  if (title.yearsInFile.has(work.year)) return undefined;
+  if (sameCreator) return (yearsApart ?? 0) <= 1 ? DOUBT.creator : undefined;
+  return yearsApart === 1 ? DOUBT.yearOneOff : undefined;
 }
 
-const only = (works: Candidate[]): string | undefined =>
-  works.every(({ id }) => id === works[0]?.id) ? works[0]?.id : undefined;
+const only = (works: Candidate[]): Candidate | undefined =>
+  works.every(({ id }) => id === works[0]?.id) ? works[0] : undefined;
 
-/** The one work that a title surely is. */
+/** The one work that a title is. It is `arguable` when only a year that is one off speaks for it. */
 export function chooseWork(
   title: Wanted,
   byExternalId: Candidate[],
   byTitle: Candidate[],
-): string | undefined {
+): { id: string; arguable?: boolean } | undefined {
   const identified = only(byExternalId);
   if (identified) return identified;
   const doubts = byTitle.map((work) => doubt(title, work));
@@ -69,7 +73,8 @@ export function chooseWork(
   const byMainTitle = bundled.filter(
     (work) => sameNameKey(work.title) === sameNameKey(title.title),
   );
-  return only(best) ?? only(bundled) ?? only(byMainTitle);
+  const work = only(best) ?? only(bundled) ?? only(byMainTitle);
+  return work && { id: work.id, arguable: least === DOUBT.yearOneOff };
 }
 
 const surnames = (names: string[]): string[] => names.map((name) => name.replace(/^.* /, ''));
@@ -94,17 +99,22 @@ export function chooseCandidates(
   const isClose = ({ yearsApart, sameCreator, otherCreator, otherId }: Likeness): boolean =>
     !otherCreator && !otherId && (yearsApart === null ? sameCreator : yearsApart <= 1);
 
+  const keys = keysOf(spellings(title));
   const candidates = [
     ...found.byExternalId,
     ...among(found.byTitle, ({ yearsApart, sameCreator, otherCreator, otherId }, work) => {
       if (yearsApart === 0) return true;
-      if (otherId) return false;
+      if (otherId || work.type !== title.type || title.yearsInFile.has(work.year)) return false;
       if (otherCreator) return sharePerson(surnames(title.creators), surnames(work.creators));
       return sameCreator || (yearsApart ?? 0) <= DOUBTFUL_YEARS;
     }),
     ...among(found.byNearTitle, isClose),
     ...among(
-      [...found.byStart, ...found.byCreator].filter((work) => beginsAlike(title, work)),
+      found.byStart.filter((work) => keys.includes(sameNameKey(withoutSubtitle(work.title)))),
+      isClose,
+    ),
+    ...among(
+      found.byCreator.filter((work) => beginsAlike(title, work)),
       isClose,
     ),
     // A translated title. Musicians release too much in one year for this to mean anything.

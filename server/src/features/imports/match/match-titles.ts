@@ -24,7 +24,8 @@ async function readTitles({ db, id, service }: Run): Promise<Numbered[]> {
   for (;;) {
     const rows = await db.all<{ number: number; title: Title }>(sql`
       SELECT number, title FROM import_titles
-      WHERE import_id = ${id} AND number >= ${titles.length} AND number < ${titles.length + BATCH_SIZE}`);
+      WHERE import_id = ${id} AND number >= ${titles.length} AND number < ${titles.length + BATCH_SIZE}
+      ORDER BY number`);
     if (!rows.length) return titles;
     for (const { number, title } of rows) {
       const name = `${title.type} ${sameNameKey(title.title)}`;
@@ -42,9 +43,11 @@ async function matchBatch(
 ): Promise<(title: Wanted) => Match> {
   const knownIds = (title: Title): string[] => compact([recalled.get(title), title.workId]);
   const kept = await find.keptIds(db, titles.flatMap(knownIds));
-  const matched = new Map(
-    titles.map((title) => [title, kept.get(knownIds(title).find((id) => kept.has(id)))]),
-  );
+  const matched = new Map<Wanted, ReturnType<typeof chooseWork>>();
+  for (const title of titles) {
+    const id = kept.get(knownIds(title).find((known) => kept.has(known)));
+    if (id) matched.set(title, { id });
+  }
 
   const unknown = titles.filter((title) => !matched.get(title));
   const byExternalId = await find.lookUp(db, find.BY_EXTERNAL_ID, unknown);
@@ -58,8 +61,9 @@ async function matchBatch(
   const byCreator = await find.lookUp(db, find.BY_CREATOR, unmatched);
 
   return (title) => {
-    const workId = matched.get(title);
-    if (workId) return { outcome: 'matched', workId, candidates: [] };
+    const work = matched.get(title);
+    if (work)
+      return { outcome: 'matched', workId: work.id, candidates: work.arguable ? [work.id] : [] };
     const candidates = chooseCandidates(title, {
       byExternalId: byExternalId(title),
       byTitle: byTitle(title),
@@ -93,7 +97,7 @@ export async function matchTitles(run: Run): Promise<void> {
         UPDATE import_titles SET (outcome, work_id, candidates, stand_in) = (
           SELECT * FROM jsonb_to_record(${Object.fromEntries(matches)}::jsonb -> number::text)
             AS (outcome text, "workId" uuid, candidates uuid[], "standIn" uuid))
-        WHERE import_id = ${id} AND number = ANY (${batch.map(({ number }) => number)})
+        WHERE import_id = ${id} AND number BETWEEN ${batch[0]?.number} AND ${batch.at(-1)?.number}
           AND outcome IS NULL
         RETURNING number)
       UPDATE imports SET titles_done = titles_done + (SELECT count(*) FROM matched) WHERE id = ${id}`);

@@ -6,15 +6,23 @@ import type { Run } from '../run';
 type Named = Pick<Title, 'keys' | 'traces'>;
 type Earlier = Named & { workId: string };
 
-/** Only the traces that belong to a single title. */
-function byTrace<Traced extends Named>(titles: Traced[]): Map<string, Traced | undefined> {
-  const found = new Map<string, Traced | undefined>();
-  for (const title of titles)
-    for (const trace of title.traces ?? []) found.set(trace, found.has(trace) ? undefined : title);
-  return found;
+/** Pairs the titles of two files by the traces that belong to one title in each. */
+function pairByTrace(earlier: Earlier[], titles: Title[]): [Title, string][] {
+  function byTrace<Traced extends Named>(all: Traced[]): Map<string, Traced | undefined> {
+    const found = new Map<string, Traced | undefined>();
+    for (const title of all)
+      for (const trace of title.traces ?? [])
+        found.set(trace, found.has(trace) ? undefined : title);
+    return found;
+  }
+  const earlierByTrace = byTrace(earlier);
+  return [...byTrace(titles)].flatMap(([trace, title]) => {
+    const workId = earlierByTrace.get(trace)?.workId;
+    return title && workId ? [[title, workId]] : [];
+  });
 }
 
-function recallFrom(earlier: Earlier[], titles: Title[]): Map<Title, string> {
+function recallFrom(earlier: Earlier[], titles: Title[]): [Title, string][] {
   const byKey = new Map(earlier.flatMap(({ keys, workId }) => keys.map((key) => [key, workId])));
   const recalled = new Map<Title, string>();
   for (const title of titles) {
@@ -22,18 +30,16 @@ function recallFrom(earlier: Earlier[], titles: Title[]): Map<Title, string> {
     if (workId) recalled.set(title, workId);
   }
 
-  const earlierByTrace = byTrace(earlier);
-  const pairs = [...byTrace(titles)].flatMap(([trace, title]) => {
-    const workId = earlierByTrace.get(trace)?.workId;
-    return title && workId ? { title, workId } : [];
-  });
-  // Where nearly all traces agree, the files are one history, and the rest were renamed.
-  const agreeing = pairs.filter(({ title, workId }) => recalled.get(title) === workId);
-  if (agreeing.length < 0.8 * pairs.length) return recalled;
+  // Where nearly all traces agree, the files are one history, and what is left over was renamed.
+  const pairs = pairByTrace(earlier, titles);
+  const agreeing = pairs.filter(([title, workId]) => recalled.get(title) === workId);
+  if (!pairs.length || agreeing.length < 0.8 * pairs.length) return [...recalled];
   const taken = new Set(recalled.values());
-  for (const { title, workId } of pairs)
-    if (!recalled.has(title) && !taken.has(workId)) recalled.set(title, workId);
-  return recalled;
+  const renamed = pairByTrace(
+    earlier.filter(({ workId }) => !taken.has(workId)),
+    titles.filter((title) => !recalled.has(title)),
+  );
+  return [...recalled, ...renamed];
 }
 
 /** The works that these titles became in the member's own earlier imports, picks included. */

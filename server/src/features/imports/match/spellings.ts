@@ -1,7 +1,7 @@
 import type { Title } from '../history';
 
 const ARTICLE = /^(the|an?) /i;
-const SUBTITLE = /(: | \(| [-–—] |, or\b).*/;
+const SUBTITLE = /(: | [([]| [-–—] |, or\b).*/;
 
 const withOtherArticle = (name: string): string =>
   ARTICLE.test(name) ? name.replace(ARTICLE, '') : `The ${name}`;

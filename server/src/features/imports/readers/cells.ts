@@ -1,4 +1,5 @@
 import { CalendarDate, isBlank, ReleaseYear } from '@taste-archive/contract';
+import { memoize } from 'es-toolkit';
 import { plainText } from './plain-text';
 import { Skip, unreadable } from './refusals';
 
@@ -7,6 +8,9 @@ const YEAR_LAST = /^\d\d?[-/. ]+(?:\d\d?|\p{L}+)[-/. ]+\d{2,4}\b|^\p{L}+ \d\d?, 
 const THOUSANDS_SEPARATOR = /[,. ](?=\d{3}\b)/g;
 
 export const columnKey = (name: string): string => name.toLowerCase().replace(/[^a-z\d]/g, '');
+
+/** For the few names that readers ask for. */
+const keyOf = memoize(columnKey);
 
 /** Without control characters, and with one spelling of accents and line ends. */
 export const storable = (text: string): string =>
@@ -34,11 +38,11 @@ export class Cells {
   ) {}
 
   has(column: string): boolean {
-    return this.columns.has(columnKey(column));
+    return this.columns.has(keyOf(column));
   }
 
   raw(column: string): string {
-    return storable(this.values[this.columns.get(columnKey(column)) ?? -1] ?? '');
+    return storable(this.values[this.columns.get(keyOf(column)) ?? -1] ?? '');
   }
 
   text(column: string): string {

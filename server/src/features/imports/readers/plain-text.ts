@@ -11,12 +11,23 @@ const TAG_START = new RegExp(`<${TAG}`, 'gi');
 /** As in "<3" or "<sigh>", which an HTML parser would swallow. */
 const TYPED_BRACKET = new RegExp(`<(?!${TAG})`, 'gi');
 
+const MAX_TAGS = 10_000;
+/** Stands for what is nested too deep to convert. No cell holds this character. */
+const CUT = '\0';
+
 const convert = compile({
   wordwrap: false,
   preserveNewlines: true,
+  limits: { maxDepth: 100, ellipsis: CUT },
   selectors: [
     { selector: 'a', options: { linkBrackets: ['(', ')'], hideLinkHrefIfSameAsText: true } },
-    ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({ selector, format: 'paragraph' })),
+    ...'h1 h2 h3 h4 h5 h6 blockquote ul ol li'
+      .split(' ')
+      .map((selector) => ({ selector, format: 'block' })),
+    // Only the outermost are indented, since each level would copy all the text inside it.
+    { selector: 'body > blockquote', format: 'blockquote' },
+    { selector: 'body > ul', format: 'unorderedList' },
+    { selector: 'body > ol', format: 'orderedList' },
   ],
 });
 
@@ -24,11 +35,8 @@ const convert = compile({
 export function plainText(text: string): string {
   const tagCount = text.match(TAG_START)?.length;
   if (!tagCount) return decodeHTMLStrict(text);
-  try {
-    if (tagCount < LIMITS.storedText / 10) return convert(text.replace(TYPED_BRACKET, '&lt;'));
-  } catch (error) {
-    // Thousands of nested tags overflow the stack.
-    if (!(error instanceof RangeError)) throw error;
-  }
-  throw new Skip('Its text has too much markup');
+  const fits = tagCount <= MAX_TAGS && text.length <= 3 * LIMITS.storedText;
+  const plain = fits ? convert(`<html><body>${text.replace(TYPED_BRACKET, '&lt;')}`) : CUT;
+  if (plain.includes(CUT)) throw new Skip('Its text is too long, or has too much markup');
+  return plain;
 }

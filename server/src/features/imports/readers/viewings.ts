@@ -1,5 +1,5 @@
 import { hasVerdict } from '@taste-archive/contract';
-import { partition } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import type { Facts, Sourced, Verdict } from '../history';
 
 type Viewing = Sourced<Verdict>;
@@ -14,18 +14,15 @@ const dayOf = ({ consumedOn, postedAt }: Viewing): string => consumedOn ?? poste
 
 /** The rows of one diary entry as one viewing, oldest first. */
 function joinEntries(rows: Viewing[]): Viewing[] {
-  const entries: Viewing[] = [];
+  const entries = new Map<unknown, Viewing>();
   for (const row of rows) {
-    const same = entries.find(
-      ({ entry, consumedOn, body }) =>
-        entry === row.entry &&
-        consumedOn === row.consumedOn &&
-        (!body || !row.body || body === row.body),
-    );
-    if (same) absorb(same, row);
-    else entries.push(row);
+    const key = `${row.entry} ${row.consumedOn}`;
+    const same = entries.get(key);
+    if (!same) entries.set(key, row);
+    else if (same.body && row.body && same.body !== row.body) entries.set(row, row);
+    else absorb(same, row);
   }
-  return entries.sort((a, b) => dayOf(a).localeCompare(dayOf(b)));
+  return sortBy([...entries.values()], [dayOf]);
 }
 
 /** The viewing at which a work got its overall rating. */

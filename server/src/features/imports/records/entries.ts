@@ -3,7 +3,7 @@ import { sortBy, uniq } from 'es-toolkit';
 import { sql, type Sql } from '../../../db/sql';
 import { VIEWER } from '../../../db/visibility';
 import type { Mark, Sourced } from '../history';
-import { OWN_IMPORTS, timeOf, visibilityOf, type Run } from '../run';
+import { fromOtherImport, timeOf, visibilityOf, type Run } from '../run';
 import { lastChange, readBySubject, type Subject } from './subjects';
 
 /** A new entry, or the dates to add to one. */
@@ -19,16 +19,20 @@ interface Known {
 
 const STRENGTH: Record<ArchiveKind, number> = { later: 0, seen: 1, liked: 2 };
 
+const IS_PRIVATE_NOTE = sql`(private AND rating IS NULL AND consumed_on IS NULL)`;
+
 const selectKnown = (ids: string[], importId: string): Sql => sql`
   SELECT target_id AS "subjectId", 'entry' AS what, kind, seen_on AS days, created_at AS time
   FROM archive_entries WHERE user_id = ${VIEWER} AND target_id = ANY (${ids})
   UNION ALL
   SELECT target_id, 'receipt', kind, seen_on, stamp
-  FROM entry_receipts WHERE import_id = ANY (${OWN_IMPORTS}) AND target_id = ANY (${ids})
+  FROM entry_receipts WHERE ${fromOtherImport(importId)} AND target_id = ANY (${ids})
   UNION ALL
-  SELECT work_id, 'post', 'seen', ARRAY[consumed_on], created_at FROM posts
-  WHERE author_id = ${VIEWER} AND work_id = ANY (${ids}) AND import_id IS DISTINCT FROM ${importId}
-    AND (rating IS NOT NULL OR consumed_on IS NOT NULL OR published)`;
+  SELECT work_id, 'post', NULL, ARRAY[consumed_on], created_at FROM posts
+  WHERE author_id = ${VIEWER} AND work_id = ANY (${ids}) AND import_id IS NULL
+  UNION ALL
+  SELECT work_id, 'post', NULL, ARRAY[consumed_on], stamp FROM post_receipts
+  WHERE ${fromOtherImport(importId)} AND work_id = ANY (${ids}) AND NOT ${IS_PRIVATE_NOTE}`;
 
 /** An older file knows nothing of the member's posts. What they say already is left out of it. */
 function beyondPosts({ marks, verdicts }: Subject, posts: Known[]): Subject['marks'] {

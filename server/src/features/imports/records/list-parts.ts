@@ -2,7 +2,7 @@ import { LIMITS, type Visibility } from '@taste-archive/contract';
 import { countBy, identity, sortBy, uniqBy } from 'es-toolkit';
 import { sql } from '../../../db/sql';
 import { VIEWER } from '../../../db/visibility';
-import { OWN_IMPORTS, visibilityOf, type Run } from '../run';
+import { fromOtherImport, visibilityOf, type Run } from '../run';
 
 /** One of the member's lists that a list in the file has already become. */
 interface Part {
@@ -11,6 +11,8 @@ interface Part {
   /** Null once the member has deleted it. */
   visibility: Visibility | null;
   size: number;
+  /** Publishing its import would make it public. */
+  publishable: boolean;
 }
 
 export interface WaitingList {
@@ -30,13 +32,14 @@ export async function readWaitingLists({ db, id }: Run): Promise<Map<number, Wai
   // A key that two lists share identifies neither. Our own export names a list by its id.
   const earlier = await db.all<{ key: string; parts: Part[] }>(sql`
     SELECT key, json_agg(json_build_object(
-      'id', id, 'part', part, 'visibility', (SELECT visibility FROM lists WHERE id = known.id),
+      'id', id, 'part', part, 'publishable', publishable,
+      'visibility', (SELECT visibility FROM lists WHERE id = known.id),
       'size', (SELECT coalesce(max(position) + 1, 0) FROM list_items WHERE list_id = known.id)
     )) AS parts
     FROM (
-      SELECT unnest(keys) AS key, list_id AS id, part FROM list_receipts
-      WHERE import_id = ANY (array_remove(${OWN_IMPORTS}, ${id}))
-      UNION ALL SELECT id::text, id, 1 FROM lists WHERE owner_id = ${VIEWER}
+      SELECT unnest(keys) AS key, list_id AS id, part, NOT private AS publishable FROM list_receipts
+      WHERE ${fromOtherImport(id)}
+      UNION ALL SELECT id::text, id, 1, false FROM lists WHERE owner_id = ${VIEWER}
     ) known
     WHERE key = ANY (${allKeys.filter((key) => uses[key] === 1)}) GROUP BY key`);
   const partsByKey = new Map(earlier.map(({ key, parts }) => [key, parts]));
@@ -59,6 +62,11 @@ export interface Placement {
   count: number;
 }
 
+const wouldExpose = (list: WaitingList, part: Part, run: Run): boolean =>
+  part.visibility === 'public'
+    ? visibilityOf(list, run) === 'private'
+    : list.private && part.publishable;
+
 /** New items fill up the last part, unless that would show them to others, and then start more. */
 export function layOut(list: WaitingList, itemCount: number, run: Run): Placement[] {
   const placements: Placement[] = [];
@@ -66,10 +74,7 @@ export function layOut(list: WaitingList, itemCount: number, run: Run): Placemen
   if (!last && !itemCount) return [{ part: 1, position: 0, count: 0 }];
 
   let left = itemCount;
-  if (
-    last?.visibility === 'private' ||
-    (last?.visibility && visibilityOf(list, run) === 'public')
-  ) {
+  if (last?.visibility && !wouldExpose(list, last, run)) {
     const count = Math.min(left, LIMITS.listItems - last.size);
     if (count) placements.push({ id: last.id, part: last.part, position: last.size, count });
     left -= count;

@@ -1,8 +1,8 @@
 import type { Import } from '@taste-archive/contract';
 import { groupBy, mapValues } from 'es-toolkit';
-import { sql } from '../../../db/sql';
+import { sql, type Sql } from '../../../db/sql';
 import type { Facts, Title } from '../history';
-import { BATCH_SIZE, type Run } from '../run';
+import { BATCH_BYTES, BATCH_SIZE, type Run } from '../run';
 import { planEntries, saveEntries, type PlannedEntry } from './entries';
 import { planItems, saveItems, type PlannedItem } from './items';
 import type { WaitingList } from './list-parts';
@@ -34,7 +34,6 @@ export const tallyOf = ({ posts, entries, items }: Plan): Partial<Tally> => ({
 });
 
 export interface WaitingTitle {
-  number: number;
   title: Title;
   facts: Facts;
   candidates: string[];
@@ -44,20 +43,22 @@ export interface WaitingTitle {
 
 const BEFORE_ALL = '00000000-0000-0000-0000-000000000000';
 
-export const readTitlesOf = ({ db, id }: Run, subjects: string[]): Promise<WaitingTitle[]> =>
-  db.all(sql`
-    SELECT number, title, facts, candidates, subject FROM import_titles
-    WHERE import_id = ${id} AND facts IS NOT NULL AND subject = ANY (${subjects})
-    ORDER BY subject, number`);
+const selectWaiting = ({ id }: Run, where: Sql): Sql => sql`
+  SELECT number, title, facts, candidates, subject FROM import_titles
+  WHERE import_id = ${id} AND facts IS NOT NULL AND ${where} ORDER BY subject, number`;
+
+export const readTitlesOf = (run: Run, subjects: string[]): Promise<WaitingTitle[]> =>
+  run.db.all(selectWaiting(run, sql`subject = ANY (${subjects})`));
 
 /** The next batch. It never parts two titles of one subject. */
-export async function readWaitingTitles(run: Run, after = BEFORE_ALL): Promise<WaitingTitle[]> {
-  const { subjects } = await run.db.one<{ subjects: string[] }>(sql`
-    SELECT ARRAY(
-      SELECT subject FROM import_titles
-      WHERE import_id = ${run.id} AND facts IS NOT NULL AND subject > ${after}
-      ORDER BY subject LIMIT ${BATCH_SIZE}) AS subjects`);
-  return readTitlesOf(run, subjects);
+export function readWaitingTitles(run: Run, after = BEFORE_ALL): Promise<WaitingTitle[]> {
+  const last = sql`
+    SELECT subject FROM (
+      SELECT subject, sum(bytes) OVER (ORDER BY subject, number) - bytes AS bytes_before
+      FROM (${selectWaiting(run, sql`subject > ${after}`)} LIMIT ${BATCH_SIZE}) next,
+        octet_length(facts::text) bytes) measured
+    WHERE bytes_before < ${BATCH_BYTES} ORDER BY subject DESC LIMIT 1`;
+  return run.db.all(selectWaiting(run, sql`subject > ${after} AND subject <= (${last})`));
 }
 
 export const subjectsOf = (titles: WaitingTitle[]): Subject[] =>

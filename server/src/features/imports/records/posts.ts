@@ -1,11 +1,15 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { hasVerdict, type Visibility } from '@taste-archive/contract';
+import { groupBy } from 'es-toolkit';
 import { isoTime, sql, type Sql } from '../../../db/sql';
 import { VIEWER } from '../../../db/visibility';
 import type { Sourced, Verdict } from '../history';
-import { OWN_IMPORTS, timeOf, visibilityOf, type Run } from '../run';
+import { fromOtherImport, timeOf, visibilityOf, type Run } from '../run';
 import { pairWithPosts, type Content } from './same-post';
 import { lastChange, readBySubject, type Subject } from './subjects';
+
+const MANY_VERDICTS = 20;
 
 /** A post as it is now, or as one import's receipt has it. */
 interface Version extends Content {
@@ -36,7 +40,7 @@ const selectVersions = (workIds: string[], importId: string): Sql => sql`
   SELECT work_id, post_id, rating, consumed_on, body_hash, ${isoTime('posted_at')}, stamp,
     NULL, private, (SELECT service FROM imports WHERE id = import_id)
   FROM post_receipts
-  WHERE import_id = ANY (array_remove(${OWN_IMPORTS}, ${importId})) AND work_id = ANY (${workIds})`;
+  WHERE ${fromOtherImport(importId)} AND work_id = ANY (${workIds})`;
 
 /** What a verdict adds to the post that it already is, such as a review written since. */
 function additionTo(versions: Version[], post: PlannedPost, run: Run): PlannedPost | undefined {
@@ -59,28 +63,40 @@ function additionTo(versions: Version[], post: PlannedPost, run: Run): PlannedPo
   return hasVerdict(says) ? { ...post, says } : undefined;
 }
 
+function planForWork(
+  { id: workId, verdicts }: Subject,
+  versions: Version[],
+  run: Run,
+): PlannedPost[] {
+  const posts = verdicts.map(({ body, ...verdict }) => ({
+    ...verdict,
+    id: randomUUID(),
+    workId,
+    filled: [],
+    service: run.service,
+    says: { rating: verdict.rating, body },
+    bodyHash: body && createHash('sha256').update(body).digest('base64'),
+  }));
+  const pairs = pairWithPosts(posts, versions);
+  const versionsOf = groupBy(versions, ({ postId }) => postId);
+  return posts.flatMap((post) => {
+    const same = versionsOf[pairs.get(post) ?? ''];
+    return (same ? additionTo(same, post, run) : post) ?? [];
+  });
+}
+
 export async function planPosts(run: Run, all: Subject[]): Promise<PlannedPost[]> {
   const subjects = all.filter(({ verdicts }) => verdicts.length);
   const known = await readBySubject<Version>(run.db, subjects, (ids) =>
     selectVersions(ids, run.id),
   );
-  return subjects.flatMap(({ id: workId, verdicts }) => {
-    const versions = known[workId] ?? [];
-    const posts = verdicts.map(({ body, ...verdict }) => ({
-      ...verdict,
-      id: randomUUID(),
-      workId,
-      filled: [],
-      service: run.service,
-      says: { rating: verdict.rating, body },
-      bodyHash: body && createHash('sha256').update(body).digest('base64'),
-    }));
-    const pairs = pairWithPosts(posts, versions);
-    return posts.flatMap((post) => {
-      const same = versions.filter(({ postId }) => postId === pairs.get(post));
-      return (same.length ? additionTo(same, post, run) : post) ?? [];
-    });
-  });
+  const planned: PlannedPost[][] = [];
+  for (const subject of subjects) {
+    planned.push(planForWork(subject, known[subject.id] ?? [], run));
+    // Pairing compares every verdict on a work with every post, so other requests get a turn.
+    if (subject.verdicts.length > MANY_VERDICTS) await setImmediate();
+  }
+  return planned.flat();
 }
 
 export async function savePosts(run: Run, posts: PlannedPost[]): Promise<void> {

@@ -42,7 +42,7 @@ async function addWorks({ db, userId }: Run, all: WaitingTitle[]): Promise<Map<s
   return works;
 }
 
-/** Gives each title a real work as its subject, adding those that are missing. */
+/** Gives each title of a batch a real work as its subject, adding those that are missing. */
 export async function settleWorks(run: Run, titles: WaitingTitle[]): Promise<WaitingTitle[]> {
   const { db } = run;
   const kept = await keptIds(
@@ -55,7 +55,8 @@ export async function settleWorks(run: Run, titles: WaitingTitle[]): Promise<Wai
   await db.run(sql`
     UPDATE import_titles
     SET facts = NULL, work_id = (${Object.fromEntries(kept)}::jsonb ->> subject::text)::uuid
-    WHERE import_id = ${run.id} AND number = ANY (${titles.map(({ number }) => number)})`);
+    WHERE import_id = ${run.id} AND facts IS NOT NULL
+      AND subject BETWEEN ${titles[0]?.subject} AND ${titles.at(-1)?.subject}`);
   return titles.map((title) => ({ ...title, subject: kept.get(title.subject) ?? title.subject }));
 }
 
