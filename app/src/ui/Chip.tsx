@@ -6,7 +6,7 @@ import { layout } from './layout';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
-import { radius, space } from './tokens';
+import { radius } from './tokens';
 
 interface Props extends TappableProps {
   label: string;
@@ -37,7 +37,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 32,
-    paddingHorizontal: space.m,
+    paddingHorizontal: 11,
     borderRadius: radius.round,
     backgroundColor: colors.raised,
   },

@@ -5,12 +5,18 @@ import { themedStyles } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
 import { Cover } from './Cover';
 
-/** Three small covers, with blanks where there are fewer. */
-export function CoverStrip({ works, width }: { works: Work[]; width: number }): ReactNode {
+interface Props {
+  works: Work[];
+  places?: number;
+  width: number;
+}
+
+/** Small covers side by side, with a blank in each place that has no work. */
+export function CoverStrip({ works, places = 3, width }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.strip}>
-      {[works[0], works[1], works[2]].map((work, place) =>
+      {Array.from({ length: places }, (_, place) => works[place]).map((work, place) =>
         work ? (
           <Cover key={place} work={work} width={width} />
         ) : (

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/person/Avatar';
 import { dotted, formatYear } from '@/components/words';
 import { archiveArtist } from '@/data/writes/archive';
 import { Button } from '@/ui/Button';
+import { Headline } from '@/ui/Headline';
 import { BookmarkIcon, CheckIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -19,9 +20,7 @@ export function ArtistHeader({ artist }: { artist: Artist }): ReactNode {
       <View style={layout.row}>
         <Avatar name={name} url={imageUrl} size={88} />
         <View style={[layout.fill, layout.tightStack]}>
-          <Text aria-hidden variant="display">
-            {name}
-          </Text>
+          <Headline>{name}</Headline>
           <Text variant="small" tone="muted">
             {dotted(birthYear !== null && formatYear(birthYear), birthPlace)}
           </Text>

@@ -14,6 +14,7 @@ import { useReply } from '@/data/queries';
 import { deleteList } from '@/data/writes/lists';
 import { Awaiting } from '@/ui/Awaiting';
 import { Button } from '@/ui/Button';
+import { Headline } from '@/ui/Headline';
 import { PenLineIcon, PlusIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
 import { MenuButton } from '@/ui/MenuButton';
@@ -47,9 +48,7 @@ function ListHeader({ list, own }: { list: List; own: boolean }): ReactNode {
     <View style={layout.head}>
       <HiddenBanner hidden={list.hidden} />
       <View>
-        <Text aria-hidden variant="display">
-          {list.title}
-        </Text>
+        <Headline>{list.title}</Headline>
         <Byline
           author={list.owner}
           note={dotted(list.visibility === 'private' && 'Private', counted(list.itemCount, 'work'))}

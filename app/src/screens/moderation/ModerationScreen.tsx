@@ -50,7 +50,7 @@ function Reports(): ReactNode {
   );
   return (
     <>
-      <View style={layout.gutter}>
+      <View style={layout.chipBar}>
         <ChipChoice label="State" {...state} />
       </View>
       <PagedList

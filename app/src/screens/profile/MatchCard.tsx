@@ -28,7 +28,7 @@ export function MatchCard({
           {match ? `${counted(match.sharedCount, 'work')} in common` : ' '}
         </Text>
       </View>
-      <CoverStrip works={match?.bothLove ?? []} width={26} />
+      <CoverStrip works={match?.bothLove ?? []} places={match?.bothLove.length ?? 0} width={26} />
       <Icon glyph={ChevronRightIcon} size={18} />
     </Tappable>
   );

@@ -39,14 +39,16 @@ export function ProfileHeader({ user, own, profile, match }: Props): ReactNode {
   return (
     <View style={layout.gutter}>
       <View style={styles.identity}>
-        <UserAvatar user={user} size={64} />
-        <View style={styles.names}>
-          <Text aria-hidden variant="title">
-            {user.displayName}
-          </Text>
-          <Text variant="small" tone="muted">
-            @{user.handle}
-          </Text>
+        <View style={[layout.row, styles.person]}>
+          <UserAvatar user={user} size={64} />{' '}
+          <View style={layout.shrink}>
+            <Text aria-hidden variant="title">
+              {user.displayName}
+            </Text>
+            <Text variant="small" tone="muted">
+              @{user.handle}
+            </Text>
+          </View>
         </View>
         {own ? (
           <Button label="Edit profile" kind="quiet" href="/settings/profile" />
@@ -87,7 +89,7 @@ const styles = StyleSheet.create({
     gap: space.m,
     marginBottom: space.m,
   },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  person: { flexGrow: 1, maxWidth: '100%' },
   counts: { columnGap: space.m },
   taste: { marginLeft: 'auto' },
 });

@@ -1,6 +1,6 @@
 import type { ArchiveFilter } from '@taste-archive/contract';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LIST_ROWS } from '@/components/list/ListRow';
 import { POST_ROWS } from '@/components/post/PostCard';
 import { usePages } from '@/data/queries';
@@ -8,11 +8,11 @@ import type { ButtonProps } from '@/ui/Button';
 import { ChipChoice } from '@/ui/ChipChoice';
 import { IconButton } from '@/ui/IconButton';
 import { PlusIcon, SlidersHorizontalIcon, XIcon } from '@/ui/icons';
+import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { listContent, type ListContent } from '@/ui/PagedList';
 import { Row } from '@/ui/Row';
 import { Segments } from '@/ui/Segments';
-import { space } from '@/ui/tokens';
 import { useParamChoice } from '@/ui/use-param-choice';
 import { useSettled } from '@/ui/use-settled';
 import { ARCHIVED_ARTIST_ROWS, useArchiveGrid } from './archive-rows';
@@ -108,7 +108,7 @@ export function useProfileTabs(
       <Segments label="Records" {...tab} trailing={canFilter && filterButton} />
       {canFilter && filters && <FilterBar filters={filters} onChange={setFilters} />}
       {tab.value === 'archive' && (
-        <View style={styles.shelves}>
+        <View style={layout.chipBar}>
           <ChipChoice label="Archive filter" {...shelf} />
         </View>
       )}
@@ -117,5 +117,3 @@ export function useProfileTabs(
   );
   return { controls, content: content[tab.value] };
 }
-
-const styles = StyleSheet.create({ shelves: { paddingHorizontal: space.l, paddingVertical: 6 } });

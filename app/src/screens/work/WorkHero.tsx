@@ -5,12 +5,11 @@ import { Cover } from '@/components/cover/Cover';
 import { coverSeed, paletteFor } from '@/components/cover/palette';
 import { describeWork, dotted } from '@/components/words';
 import { Chip } from '@/ui/Chip';
+import { Headline } from '@/ui/Headline';
 import { layout, useContentWidth } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { Average } from './Average';
-
-const LONG_TITLE = 28;
 
 export function tintOf(work: Work): string {
   const { motif, wash = motif } = paletteFor(coverSeed(work));
@@ -35,12 +34,7 @@ export function WorkHero({
             work.source === 'member' && 'Member-added',
           )}
         </Text>
-        <Text
-          aria-hidden
-          variant={work.title.length > LONG_TITLE || width < 360 ? 'title' : 'display'}
-        >
-          {work.title}
-        </Text>
+        <Headline>{work.title}</Headline>
         <View style={layout.wrap}>
           {work.genres.map((genre) => (
             <Chip
