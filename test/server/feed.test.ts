@@ -70,7 +70,7 @@ test('Following equals the plain query, for few follows and for many, busy or qu
         WHERE follower_id = ${reader.id} AND visibility = 'public' ORDER BY posts.created_at DESC, id DESC`);
       expect(await feed(reader, 'following')).toEqual(ids(expected));
     }),
-    { seed: 1, numRuns: 8, examples: [[399], [400], [599]] },
+    { seed: 1, numRuns: 8, examples: [[99], [100], [599]] },
   );
 });
 

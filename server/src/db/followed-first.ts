@@ -19,23 +19,22 @@ export const FOLLOWEES = sql`SELECT followee_id FROM follows WHERE follower_id =
 
 export const newestRows = newestFirst('r.created_at', 'r.id');
 
-const MANY_FOLLOWS = sql`400`;
 const RECENT_ROWS = sql`2000`;
 
 const newest = orderBy(newestRows);
 
 /**
  * Some of the `rows` of the people whom the viewer follows, among them a page of the newest. Someone
- * who follows many finds that page among the recent rows. Failing that, `oneByOne` goes through the
- * `followees`.
+ * with `manyFollows` may find that page among the recent rows. Failing that, `oneByOne` goes through
+ * the `followees`.
  */
-export const followedRows = (rows: Sql, oneByOne: Sql): Sql => sql`
+export const followedRows = (rows: Sql, manyFollows: Sql, oneByOne: Sql): Sql => sql`
   WITH followees AS MATERIALIZED (${FOLLOWEES}),
   from_recent AS MATERIALIZED (
     SELECT * FROM (SELECT * FROM (${rows}) r ${newest} LIMIT ${RECENT_ROWS}) r
     WHERE (member_id IN (TABLE followees)) IS TRUE ${newest} ${PAGE_LIMIT}),
   recent_suffice AS (
-    SELECT (SELECT count(*) FROM followees) >= ${MANY_FOLLOWS} AND (
+    SELECT (SELECT count(*) FROM followees) >= ${manyFollows} AND (
       (SELECT ${FILLS_PAGE} FROM from_recent)
       OR (SELECT id FROM (${rows}) r ${newest} OFFSET ${RECENT_ROWS} LIMIT 1) IS NULL))
   SELECT * FROM from_recent WHERE (TABLE recent_suffice)
@@ -46,12 +45,15 @@ export const followedRows = (rows: Sql, oneByOne: Sql): Sql => sql`
 const rowsOf = (memberId: Sql, rows: Sql): Sql =>
   sql`SELECT * FROM (${rows}) r WHERE member_id = ${memberId} OFFSET 0`;
 
+const MANY_FOLLOWS = sql`400`;
+
 const TIERS: ((rows: Sql) => Sql)[] = [
   (rows) =>
     sql`SELECT * FROM (${rows}) r WHERE member_id <> ${VIEWER} AND member_id NOT IN (${FOLLOWEES})`,
   (rows) =>
     followedRows(
       rows,
+      MANY_FOLLOWS,
       sql`SELECT r.* FROM followees, LATERAL (${rowsOf(sql`followee_id`, rows)}) r`,
     ),
   (rows) => rowsOf(VIEWER, rows),

@@ -5,6 +5,8 @@ import { afterCursor, FILLS_PAGE, orderBy, PAGE_LIMIT, readPage } from '../db/pa
 import { sql, type Sql } from '../db/sql';
 import type { Handlers } from '../http/handler';
 
+const MANY_FOLLOWS = sql`100`;
+
 const newest = orderBy(newestRows);
 
 /**
@@ -25,7 +27,7 @@ export function feedCandidates(scope: FeedScope, cursor?: string): Sql {
   const posts = sql`
     SELECT author_id AS member_id, created_at, id FROM posts r
     WHERE published AND import_id IS NULL AND ${afterCursor(newestRows, cursor)}`;
-  return scope === 'following' ? followedRows(posts, mergeLatest(posts)) : posts;
+  return scope === 'following' ? followedRows(posts, MANY_FOLLOWS, mergeLatest(posts)) : posts;
 }
 
 export const feedHandlers: Handlers<typeof feedEndpoints> = {
