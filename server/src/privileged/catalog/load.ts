@@ -4,7 +4,7 @@ import { sql } from '../../db/sql';
 import { BATCH_SIZE, queued } from './batches';
 import { finish, noteArtistNames } from './finish';
 import type { Entry } from './line';
-import { matchArtists, matchWorks } from './match';
+import { matchLines } from './match';
 import { stageLines } from './stage';
 import type { Origin } from './update';
 import { prepareWorkspace, withoutScans } from './workspace';
@@ -44,12 +44,12 @@ async function runSteps(
 
   // Artists come first, since their other names help to recognise their works.
   onProgress({ step: 'Matching artists' });
-  await matchArtists(tx);
+  await matchLines(tx, 'artist');
   await noteArtistNames(tx);
   const artists = await withoutScans(tx, () => writeLines(tx, artistWriter, origin, onWritten));
 
   onProgress({ step: 'Matching works' });
-  await matchWorks(tx);
+  await matchLines(tx, 'work');
   const works = await withoutScans(tx, () => writeLines(tx, workWriter, origin, onWritten));
 
   onProgress({ step: 'Finishing' });

@@ -23,6 +23,29 @@ const unmatched = (kind: Kind): Sql => sql`(
   SELECT * FROM lines l WHERE kind = ${kind}
     AND NOT EXISTS (SELECT FROM matches m WHERE m.kind = l.kind AND m.line_id = l.id))`;
 
+interface Rule {
+  /** Selects the ids of the lines and records that are worth measuring. */
+  pairs: Sql;
+  distanceOf: (line: never, stored: never) => number;
+}
+
+const BY_NAME: Record<Kind, Rule> = {
+  work: {
+    pairs: sql`
+      SELECT l.id, w.id
+      FROM ${unmatched('work')} l,
+        unnest(keys) key JOIN work_keys USING (key) JOIN works w ON w.id = work_id
+      WHERE w.type = l.type AND (w.type = 'book' OR (abs(w.release_year - l.year) > 1) IS NOT TRUE)`,
+    distanceOf: workDistance,
+  },
+  artist: {
+    pairs: sql`
+      SELECT l.id, artist_id
+      FROM ${unmatched('artist')} l, unnest(keys) key JOIN artist_keys USING (key)`,
+    distanceOf: artistDistance,
+  },
+};
+
 /** Matches each line and record that are each other's one nearest, until only ties are left. */
 async function settle(tx: Queries, kind: Kind): Promise<void> {
   await tx.run(sql`ANALYZE candidates`);
@@ -44,13 +67,7 @@ async function settle(tx: Queries, kind: Kind): Promise<void> {
   await tx.run(sql`TRUNCATE candidates`);
 }
 
-/** `pairs` selects the `line_id` and `record_id` that are worth measuring. */
-async function matchNearest(
-  tx: Queries,
-  kind: Kind,
-  distanceOf: (line: never, stored: never) => number,
-  pairs: Sql,
-): Promise<void> {
+async function matchNearest(tx: Queries, kind: Kind, { pairs, distanceOf }: Rule): Promise<void> {
   const described = sql`
     SELECT line_id, record_id, kept_id, line, stored
     FROM (SELECT DISTINCT * FROM (${pairs}) pair (line_id, record_id)) pair
@@ -67,43 +84,19 @@ async function matchNearest(
   if (found) await settle(tx, kind);
 }
 
-async function matchByIds(tx: Queries, kind: Kind): Promise<void> {
+/** Fills `matches` with the stored record of every line of one kind that has one. */
+export async function matchLines(tx: Queries, kind: Kind): Promise<void> {
   const { lineIds, externalIds, recordId } = tablesOf(kind);
   await tx.run(sql`
     INSERT INTO matches SELECT DISTINCT ON (${recordId}) kind, line_id, ${recordId}
     FROM lines JOIN ${lineIds} ON line_id = id WHERE kind = ${kind} ORDER BY ${recordId}, line_id`);
   await tx.run(sql`ANALYZE matches`);
-  await matchNearest(
-    tx,
-    kind,
-    distanceWithSharedId,
-    sql`
+
+  const sharingAnId = sql`
     SELECT l.id, ${recordId}
-    FROM ${unmatched(kind)} l, json_each(external_ids) given, json_array_elements_text(given.value) given_id, ${externalIds} e
-    WHERE e.scheme = given.key AND e.value = given_id`,
-  );
-}
-
-export async function matchArtists(tx: Queries): Promise<void> {
-  await matchByIds(tx, 'artist');
-  await matchNearest(
-    tx,
-    'artist',
-    artistDistance,
-    sql`
-    SELECT l.id, artist_id FROM ${unmatched('artist')} l, unnest(keys) key JOIN artist_keys USING (key)`,
-  );
-}
-
-export async function matchWorks(tx: Queries): Promise<void> {
-  await matchByIds(tx, 'work');
-  await matchNearest(
-    tx,
-    'work',
-    workDistance,
-    sql`
-    SELECT l.id, w.id
-    FROM ${unmatched('work')} l, unnest(keys) key JOIN work_keys USING (key) JOIN works w ON w.id = work_id
-    WHERE w.type = l.type AND (w.type = 'book' OR coalesce(abs(w.release_year - l.year) <= 1, true))`,
-  );
+    FROM ${unmatched(kind)} l, json_each(external_ids) given,
+      json_array_elements_text(given.value) given_id, ${externalIds} e
+    WHERE e.scheme = given.key AND e.value = given_id`;
+  await matchNearest(tx, kind, { pairs: sharingAnId, distanceOf: distanceWithSharedId });
+  await matchNearest(tx, kind, BY_NAME[kind]);
 }
