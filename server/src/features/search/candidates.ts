@@ -1,7 +1,7 @@
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
 import type { NameRow } from './entries';
-import { lookupFor, type Query } from './query';
+import type { Lookup } from './query';
 import { lookUp, type Source } from './sources';
 import { KINDS, tierQueries } from './terms';
 
@@ -9,35 +9,38 @@ export type Candidate = Omit<NameRow, 'key' | 'terms'>;
 
 const WAYS = ['whole', 'start', 'words'];
 const LAST_CHARACTER = '\u{10ffff}';
+/** Bounds a search for a letter or two under a filter that almost nothing passes. */
+const STARTS_READ_IN_A_BAND = 2000;
 
 /**
  * The most popular names, up to `limit` each, that are the query, that start with it, and that hold
- * its words. What the viewer may not be offered is left out first, so it crowds nothing out.
+ * its words. What the viewer may not be offered does not count towards `limit`.
  */
 export async function readCandidates(
   db: Queries,
   source: Source,
-  query: Query,
+  phrase: string,
+  { wholeKeys = [], keyStart = '', wordGroups = [] }: Lookup,
   limit: number,
 ): Promise<{ candidates: Candidate[]; complete: boolean }> {
   const { kind, popularity = sql`n.popularity` } = source;
-  const { wholeKeys, keyStart, wordGroups } = lookupFor(query);
+  const tiers = tierQueries(kind, wordGroups, source.terms);
   const candidates = await db.all<Candidate & { way: string }>(sql`
     SELECT way, found.* FROM unnest(${WAYS}::text[]) way, LATERAL (
       SELECT n.id, n.is_main, n.name, n.shorthand, n.about, thing.popularity
       FROM (
         (SELECT * FROM search_names
           WHERE way = 'whole' AND kind = ${KINDS[kind]} AND key = ANY (${wholeKeys})
-          ORDER BY popularity DESC, id)
+          ORDER BY name = ${phrase} DESC, popularity DESC, id)
         UNION ALL
         SELECT named.* FROM generate_series(20, 0, -1) next_band, LATERAL (
           SELECT * FROM search_names
           WHERE band = next_band AND kind = ${KINDS[kind]}
             AND key BETWEEN ${keyStart} AND ${keyStart + LAST_CHARACTER}
-          ORDER BY key LIMIT ${Number.MAX_SAFE_INTEGER}) named
-        WHERE way = 'start'
+          ORDER BY key LIMIT ${STARTS_READ_IN_A_BAND}) named
+        WHERE way = 'start' AND ${keyStart !== ''}
         UNION ALL
-        SELECT named.* FROM unnest(${tierQueries(kind, wordGroups)}::tsquery[]) next_tier, LATERAL (
+        SELECT named.* FROM unnest(${tiers}::tsquery[]) next_tier, LATERAL (
           SELECT * FROM search_names WHERE terms @@ next_tier ORDER BY popularity DESC, id) named
         WHERE way = 'words'
         OFFSET 0

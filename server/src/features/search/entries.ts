@@ -1,6 +1,6 @@
 import { GENRES, LIMITS, type WorkType } from '@taste-archive/contract';
 import { sameNameKey } from '../../text/normalise';
-import { termsOf, type Kind } from './terms';
+import { termsOf, typeTerm, type Kind } from './terms';
 import {
   clip,
   compoundsOf,
@@ -46,12 +46,15 @@ const GENRE_NICKNAMES: Record<string, string> = {
   'young adult': 'ya',
 };
 
-const factWords = (text: string): string[] => wordsOf(text).concat(compoundsOf(text));
+const factWords = (text: string): string[] =>
+  wordsOf(text)
+    .concat(compoundsOf(text))
+    .filter((word) => !isFiller(word));
 
 const GENRE_WORDS = new Map(
   GENRES.map((genre) => [genre, factWords(`${genre} ${GENRE_NICKNAMES[genre] ?? ''}`)]),
 );
-const genreWords = (genre: string): string[] => GENRE_WORDS.get(genre) ?? factWords(genre);
+export const genreWords = (genre: string): string[] => GENRE_WORDS.get(genre) ?? factWords(genre);
 
 /** These rank the works that the rest of "dune movie" finds. As terms they would find too many. */
 const TYPE_WORDS: Record<WorkType, string[]> = {
@@ -92,7 +95,12 @@ export function describe(kind: Kind, entry: Entry): { rows: NameRow[]; words: st
     const compounds = compoundsOf(text);
     const initials = kind === 'work' && popularity >= ABBREVIATED_FROM_POPULARITY;
     const shorthand = [...compounds, ...(initials ? initialsOf(text) : [])];
-    const findable = words.concat(shorthand, about, syllableSuffixes(key));
+    const findable = words.concat(
+      shorthand,
+      about,
+      syllableSuffixes(key),
+      type ? typeTerm(type) : [],
+    );
     const row = {
       id,
       popularity,

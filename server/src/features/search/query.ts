@@ -1,6 +1,7 @@
+import { uniq } from 'es-toolkit';
 import { keyOf } from './entries';
 import type { Wanted } from './terms';
-import { clip, formsOf, isFiller, isUnspaced, wordsOf } from './words';
+import { clip, formsOf, isUnspaced, longestWords, wordsOf } from './words';
 
 export interface Query {
   words: string[];
@@ -15,17 +16,24 @@ export interface Query {
 
 /** What to ask of each index. */
 export interface Lookup {
-  wholeKeys: string[];
-  keyStart: string;
-  wordGroups: Wanted[][];
+  wholeKeys?: string[];
+  keyStart?: string;
+  wordGroups?: Wanted[][];
 }
 
 /** A shorter start begins too many words. It still finds the names that begin with it. */
 const SHORTEST_WORD_START = 3;
 /** The longest words narrow a search enough, and ranking checks the others. */
-const WORDS_LOOKED_UP = 4;
+const WORDS_LOOKED_UP = 3;
+/** A shorter word is one slip from too many others to look them all up. */
+const SHORTEST_CORRECTED = { strict: 4, loose: 6 };
 /** How far from the end a slip in a half-typed word is forgiven. */
 const LOOSE_LETTERS = 3;
+
+const YEAR = /^\d{4}$/;
+
+const mayBeHalfTyped = (word: string): boolean =>
+  word.length >= SHORTEST_WORD_START && !YEAR.test(word);
 
 export function parseQuery(text: string): Query {
   const words = wordsOf(text);
@@ -33,25 +41,29 @@ export function parseQuery(text: string): Query {
   return { words, key: keyOf(words, text), symbols, corrections: new Map(), loose: false };
 }
 
-export function lookupFor({ words, key, symbols, corrections, loose }: Query): Lookup {
-  const readings = (word: string): string[] => [...formsOf(word), ...(corrections.get(word) ?? [])];
-  const isOpen = (word: string): boolean =>
-    isUnspaced(word) || (word === words.at(-1) && word.length >= SHORTEST_WORD_START);
-
-  const wanted = [...new Set(words)]
-    .filter((word) => !isFiller(word))
-    .sort((a, b) => b.length - a.length)
-    .slice(0, WORDS_LOOKED_UP)
-    .map((word): Wanted => {
-      const start = isOpen(word) ? word : undefined;
-      return { start, words: readings(word).filter((reading) => reading !== start) };
-    });
+/** The names that are the query, with at most one word read another way. */
+export function byWholeName({ words, key, symbols, corrections }: Query): Lookup {
   const rewordings = words.flatMap((word, at) =>
-    readings(word).map((reading) => keyOf(words.with(at, reading))),
+    formsOf(word)
+      .concat(corrections.get(word) ?? [])
+      .map((reading) => keyOf(words.with(at, reading))),
   );
+  return { wholeKeys: uniq([key, symbols, ...rewordings]) };
+}
+
+export const byStart = ({ key, loose }: Query): Lookup => ({
+  keyStart: loose ? clip(key, Math.max(key.length - LOOSE_LETTERS, SHORTEST_WORD_START)) : key,
+});
+
+export function byWords({ words, corrections, loose }: Query): Lookup {
+  const wanted = longestWords(words, WORDS_LOOKED_UP).map((word): Wanted => {
+    const isOpen = isUnspaced(word) || (word === words.at(-1) && mayBeHalfTyped(word));
+    const start = isOpen ? word : undefined;
+    const isCorrected = word.length >= SHORTEST_CORRECTED[loose ? 'loose' : 'strict'];
+    const readings = formsOf(word).concat((isCorrected && corrections.get(word)) || []);
+    return { start, words: readings.filter((reading) => reading !== start) };
+  });
   return {
-    wholeKeys: [...new Set([key, symbols, ...rewordings])],
-    keyStart: loose ? clip(key, Math.max(key.length - LOOSE_LETTERS, SHORTEST_WORD_START)) : key,
     wordGroups: loose ? wanted.map((_, dropped) => wanted.toSpliced(dropped, 1)) : [wanted],
   };
 }

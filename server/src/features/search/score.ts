@@ -14,10 +14,13 @@ const POINTS = {
   coverage: 25,
   inOrder: 10,
   bare: -12,
-  respaced: -20,
+  respaced: -40,
   otherName: -8,
   otherForm: -10,
-  slip: -65,
+  halfTypedFact: -20,
+  slip: -70,
+  /** There is one way to drop a letter, and many to add or change one. */
+  letterDropped: -52,
   /** Up to twice this, by the word's share of the query. */
   wordMissing: -50,
 };
@@ -79,20 +82,22 @@ function matchWithFacts(typed: string[], name: Name): number {
 
 /** The query's words are in the name or its facts, in any order. */
 function matchWords(typed: string[], name: Name, mayLack: number): number {
-  let [named, facts] = [0, 0];
+  let named = 0;
+  const facts = [];
   const missing = [];
   for (const [at, word] of typed.entries()) {
     const isLast = at === typed.length - 1;
     if (names(name, word, isLast)) named += word.length;
-    else if (holds(name.about, word, isLast)) facts++;
+    else if (holds(name.about, word, isLast)) facts.push(word);
     else if (!isFiller(word)) missing.push(word);
   }
-  if (missing.length > mayLack || !(named + facts)) return NO_MATCH;
+  if (missing.length > mayLack || !(named + facts.length)) return NO_MATCH;
   const key = typed.join('');
   return (
     POINTS.words +
     POINTS.coverage * Math.min(named / name.key.length, 1) +
     (name.key.includes(key) ? POINTS.inOrder : 0) +
+    (facts.every((word) => name.about.includes(word)) ? 0 : POINTS.halfTypedFact) +
     POINTS.wordMissing * (missing.length + missing.join('').length / key.length)
   );
 }
@@ -112,7 +117,9 @@ function matchCorrected(query: Query, name: Name): number {
     if (has(word)) return word;
     const form = formsOf(word).find(has);
     const correction = query.corrections.get(word)?.find(has);
-    if (form ?? correction) cost += form ? POINTS.otherForm : POINTS.slip;
+    if (form) cost += POINTS.otherForm;
+    else if (correction)
+      cost += correction.length > word.length ? POINTS.letterDropped : POINTS.slip;
     return form ?? correction ?? word;
   });
   if (!cost) return NO_MATCH;

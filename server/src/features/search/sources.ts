@@ -4,13 +4,16 @@ import { listCard } from '../../cards/list';
 import { personCard } from '../../cards/user';
 import { workCard } from '../../cards/work';
 import { sql, type Sql } from '../../db/sql';
-import type { Kind } from './terms';
+import { genreWords } from './entries';
+import { typeTerm, type Kind } from './terms';
 
 /** The things of one kind that a search may offer its viewer. */
 export interface Source {
   kind: Kind;
   from: Sql;
   where: Sql;
+  /** Words that everything meeting `where` is indexed by, so that the index can rule out the rest. */
+  terms?: string[];
   id: Sql;
   name: Sql;
   card: Sql;
@@ -32,6 +35,7 @@ export const worksWith = ({ type, genre }: WorkFilters): Source => ({
   from: sql`listed_works w`,
   where: sql`${type ? sql`w.type = ${type}` : sql`true`}
     AND ${genre ? sql`${genre} = ANY (w.genres)` : sql`true`}`,
+  terms: [...(type ? [typeTerm(type)] : []), ...genreWords(genre ?? '')],
   id: sql`w.id`,
   name: sql`w.title`,
   card: workCard,

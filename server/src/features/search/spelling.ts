@@ -1,5 +1,8 @@
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
+import { longestWords } from './words';
+
+const WORDS_CORRECTED = 8;
 
 /** A number that is one digit off is another number, not a typo. */
 const isSpelt = (word: string): boolean => word.length >= 3 && !/^\d+$/.test(word);
@@ -43,7 +46,7 @@ export async function readCorrections(
   db: Queries,
   typed: string[],
 ): Promise<Map<string, string[]>> {
-  const words = [...new Set(typed.filter(isSpelt))];
+  const words = longestWords(typed.filter(isSpelt), WORDS_CORRECTED);
   const near = await db.all<{ word: string }>(sql`
     SELECT DISTINCT word FROM search_words
     WHERE with_deletions(word) && ARRAY(

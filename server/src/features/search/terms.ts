@@ -1,3 +1,5 @@
+import type { WorkType } from '@taste-archive/contract';
+
 export const KINDS = { work: 'w', artist: 'a', list: 'l', user: 'u' } as const;
 export type Kind = keyof typeof KINDS;
 
@@ -8,6 +10,9 @@ export type Kind = keyof typeof KINDS;
 const TIERS = [70, 50, 30, 10, 0];
 
 const scope = (kind: Kind, tier: number): string => KINDS[kind] + tier;
+
+/** No typed word can match it. */
+export const typeTerm = (type: WorkType): string => `#${type}`;
 
 export function termsOf(kind: Kind, popularity: number, words: string[]): string {
   const tier = TIERS.findIndex((lowest) => popularity >= lowest);
@@ -21,7 +26,7 @@ export interface Wanted {
 }
 
 /** A tsquery for each tier, most popular first, for names that meet all of any one group. */
-export function tierQueries(kind: Kind, groups: Wanted[][]): string[] {
+export function tierQueries(kind: Kind, groups: Wanted[][], required: string[] = []): string[] {
   const asked = groups.filter((group) => group.length);
   if (!asked.length) return [];
   return TIERS.map((_, tier) => {
@@ -29,6 +34,6 @@ export function tierQueries(kind: Kind, groups: Wanted[][]): string[] {
     const term = (word: string): string => `'${scope(kind, tier)}${word}'`;
     const anyOf = ({ words, start }: Wanted): string =>
       `(${[...words.map(term), ...(start ? [`${term(start)}:*`] : [])].join('|')})`;
-    return asked.map((group) => group.map(anyOf).join('&')).join('|');
+    return asked.map((group) => [...group.map(anyOf), ...required.map(term)].join('&')).join('|');
   });
 }

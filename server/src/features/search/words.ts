@@ -58,6 +58,13 @@ export const withoutAnd = (words: string[]): string[] => words.filter((word) => 
 /** Too common to find anything by, and often misremembered. */
 export const isFiller = (word: string): boolean => FILLERS.has(word);
 
+/** Those that say the most about what is sought. */
+export const longestWords = (words: string[], count: number): string[] =>
+  [...new Set(words)]
+    .filter((word) => !isFiller(word))
+    .sort((a, b) => b.length - a.length)
+    .slice(0, count);
+
 export const isUnspaced = (word: string): boolean => word.search(SYLLABLE) >= 0;
 
 /** Any part of a Korean, Japanese or Chinese name is the start of one of these. */
