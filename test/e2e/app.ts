@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { latestCode } from '../../dev/mailbox';
 
 /** The app as a member meets it: by the role and name of what is on screen. */
@@ -17,6 +17,8 @@ export function drive(page: Page, world) {
     field,
     sheet,
     radio: byRole('radio'),
+    toggle: (name) => page.getByRole('switch', { name }),
+    group: byRole('group'),
     heading: byRole('heading'),
     searchBox: page.getByRole('searchbox'),
     stars: (rating, within = page) => byRole('img')(`${rating} of 5 stars`, within),
@@ -24,12 +26,31 @@ export function drive(page: Page, world) {
       within.getByText(text, { exact: true }).filter({ visible: true }),
     card: (text = '') => page.getByRole('article').filter({ hasText: text }),
     goToTab: (name) => link(name, page.getByRole('navigation')).click(),
+    stored: () => page.evaluate(() => JSON.stringify(localStorage)),
     back: () => button('Back').click(),
+
+    /** Turns the wheel until a row that a long list has yet to draw, or to load, is in view. */
+    async scrollTo(target) {
+      await page.mouse.move(195, 500);
+      await expect(async () => {
+        if (!(await target.count())) await page.mouse.wheel(0, 600);
+        await target.scrollIntoViewIfNeeded({ timeout: 150 });
+        await expect(target).toBeInViewport({ timeout: 1000 });
+      }).toPass({ intervals: [0], timeout: 60_000 });
+    },
 
     /** Opens a menu, then presses buttons in its sheet and in those that follow. */
     async choose(menu, ...buttons) {
       await button(`${menu} options`).click();
       for (const name of buttons) await button(name, sheet).click();
+    },
+
+    async pickFile(buttonName, name, buffer) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        button(buttonName).click(),
+      ]);
+      await chooser.setFiles({ name, buffer });
     },
 
     /** Opens the app on a device where this member has signed in before. */

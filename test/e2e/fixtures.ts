@@ -3,6 +3,7 @@ import { sql } from '../../server/src/db/sql';
 import { WEB_APP_DIR } from '../../server/src/paths';
 import { startWorld } from '../support/world';
 import { drive } from './app';
+import { networkOf } from './network';
 
 export { expect };
 
@@ -21,6 +22,7 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
   baseURL: ({ world }, provide) => provide(world.url),
+  network: ({ page }, provide) => provide(networkOf(page)),
 
   /** Fails the test on an uncaught error, or on anything that the Content Security Policy refused. */
   app: async ({ page, world }, provide) => {

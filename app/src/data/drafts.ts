@@ -1,4 +1,4 @@
-import { keep, readKept, useKept } from './kept';
+import { keep, readKept, useAllKept, useKept } from './kept';
 
 const PREFIX = 'draft/';
 
@@ -17,5 +17,13 @@ export const discardDraft = (key: string): void => keep(PREFIX + key, undefined)
 
 export const useHasDraft = (key: string): boolean => useKept(PREFIX + key) !== undefined;
 
-export const hasDrafts = (): boolean =>
-  Object.entries(readKept()).some(([key, draft]) => key.startsWith(PREFIX) && draft);
+const keysAfter = (start: string, kept: Record<string, unknown>): string[] =>
+  Object.keys(kept).flatMap((key) =>
+    key.startsWith(start) && kept[key] ? key.slice(start.length) : [],
+  );
+
+export const hasDrafts = (): boolean => keysAfter(PREFIX, readKept()).length > 0;
+
+export const newPostKey = (workId: string): string => `work/${workId}`;
+
+export const useDraftedWorkIds = (): string[] => keysAfter(PREFIX + newPostKey(''), useAllKept());

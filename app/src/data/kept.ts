@@ -1,5 +1,6 @@
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
+import { onStoredByOtherTab } from '@/device/other-tabs';
 import { storage } from '@/device/storage';
 import { showToast } from '@/device/toast';
 
@@ -10,11 +11,13 @@ const store = getDefaultStore();
 const keptAtom = atom<Record<string, unknown>>({});
 let prefix: string | undefined;
 
+const prefixOf = (memberId: string): string => `kept.v1/${memberId}/`;
+
 const storedKeys = async (start: string): Promise<string[]> =>
   (await storage.getAllKeys()).filter((key) => key.startsWith(start));
 
 export async function openKept(memberId: string): Promise<void> {
-  const start = (prefix = `kept.v1/${memberId}/`);
+  const start = (prefix = prefixOf(memberId));
   const stored = await storage.multiGet(await storedKeys(start));
   store.set(
     keptAtom,
@@ -29,22 +32,32 @@ export function closeKept(): void {
   store.set(keptAtom, {});
 }
 
-export async function eraseKept(): Promise<void> {
-  if (prefix) await storage.multiRemove(await storedKeys(prefix));
+export async function eraseKept(memberId: string): Promise<void> {
+  await storage.multiRemove(await storedKeys(prefixOf(memberId)));
 }
 
 export const readKept = (): Record<string, unknown> => store.get(keptAtom);
 
+const hold = (key: string, value: unknown): void =>
+  store.set(keptAtom, { ...readKept(), [key]: value });
+
+onStoredByOtherTab((key, json) => {
+  if (prefix && key.startsWith(prefix))
+    hold(key.slice(prefix.length), json === null ? undefined : JSON.parse(json));
+});
+
 /** Undefined removes the value. */
 export function keep(key: string, value: unknown): void {
   if (!prefix) return;
-  store.set(keptAtom, { ...readKept(), [key]: value });
+  hold(key, value);
   const saving =
     value === undefined
       ? storage.removeItem(prefix + key)
       : storage.setItem(prefix + key, JSON.stringify(value));
   saving.catch(() => showToast('This device could not save your draft'));
 }
+
+export const useAllKept = (): Record<string, unknown> => useAtomValue(keptAtom);
 
 export const useKept = (key: string): unknown =>
   useAtomValue(useMemo(() => atom((get) => get(keptAtom)[key]), [key]));

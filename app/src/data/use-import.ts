@@ -1,22 +1,41 @@
 import type { Import } from '@taste-archive/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { atom, useAtom, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { refresh } from './cache';
 import { useReply } from './queries';
 
 const POLL_MS = 500;
 
+const runningIdAtom = atom('');
+
 export const isRunning = (run: Import | undefined): boolean =>
   run?.state === 'matching' || run?.state === 'applying';
 
-/** Follows an import while its job runs. When the job ends, anything may have changed. */
-export function useImport(id: string): UseQueryResult<Import> {
-  const query = useReply(
+const usePolledImport = (id: string): UseQueryResult<Import> =>
+  useReply(
     'GET /imports/:id',
     { params: { id } },
-    { fleeting: true, pollMs: (run) => isRunning(run) && POLL_MS },
+    { enabled: id !== '', fleeting: true, pollMs: (run) => isRunning(run) && POLL_MS },
   );
+
+export function useImport(id: string): UseQueryResult<Import> {
+  const query = usePolledImport(id);
   const running = isRunning(query.data);
-  useEffect(() => (running ? () => void refresh('everything') : undefined), [running]);
+  const setRunningId = useSetAtom(runningIdAtom);
+  useEffect(() => {
+    if (running) setRunningId(id);
+  }, [running, id, setRunningId]);
   return query;
+}
+
+/** Follows a running import wherever the member goes. When its job ends, anything may have changed. */
+export function useRefreshAfterImport(): void {
+  const [id, setId] = useAtom(runningIdAtom);
+  const running = isRunning(usePolledImport(id).data);
+  useEffect(() => {
+    if (!id || running) return;
+    setId('');
+    void refresh('everything');
+  }, [id, running, setId]);
 }

@@ -1,5 +1,5 @@
 import type { KeyboardEvent } from 'react';
-import { Platform } from 'react-native';
+import { Platform, type View } from 'react-native';
 
 /** Props that make a focused control answer the keys of a browser. */
 export function onKeys(actions: Record<string, (() => unknown) | undefined>): object {
@@ -12,6 +12,11 @@ export function onKeys(actions: Record<string, (() => unknown) | undefined>): ob
       action();
     },
   };
+}
+
+/** A browser leaves the focus nowhere when the control that had it is removed. */
+export function catchLostFocus(control: View | null): void {
+  if (Platform.OS === 'web' && document.activeElement === document.body) control?.focus();
 }
 
 /** The style of a covered screen, which a browser's Tab key would otherwise still walk through. */

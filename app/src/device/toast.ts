@@ -22,3 +22,5 @@ export function showToast(
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
+
+export const clearToasts = (): void => void toast.dismiss();

@@ -70,6 +70,8 @@ interface Props<Item> extends ListContent<Item> {
   ending?: ReactElement;
   /** When it changes, the list goes back to its top. */
   topic?: string;
+  /** How many items the member has added. Each time, the list goes to its end. */
+  appended?: number;
 }
 
 /** Owns loading, empty, error with retry, offline, refreshing and the next page. */
@@ -82,6 +84,7 @@ export function PagedList<Item>({
   footer,
   ending,
   topic,
+  appended,
 }: Props<Item>): ReactNode {
   const { isFetching, isFetchNextPageError, fetchNextPage } = query;
   const awaited = [headerQuery, query].find((each) => each && !each.data);
@@ -94,6 +97,7 @@ export function PagedList<Item>({
   const isAtTop = (): boolean => (list.current?.getState().scroll ?? 0) < 1;
 
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
+  useEffect(() => void (appended && list.current?.scrollToEnd()), [appended]);
 
   function refresh(): void {
     if (!isOnline()) return explainOffline();

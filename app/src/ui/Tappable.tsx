@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { onKeys } from '@/device/keys';
@@ -19,6 +20,7 @@ export interface Action {
 
 export interface TappableProps extends Action, Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 /** The base of every control: it has a role, is big enough for a thumb, and shows a press. */

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Awaiting } from '@/ui/Awaiting';
 import { Screen } from '@/ui/Screen';
 
@@ -12,7 +12,10 @@ interface Props<Data> {
 /** Waits for fresh data, so that saving cannot put back what was since changed on another device. */
 export function LoadedForm<Data>({ title, query, children }: Props<Data>): ReactNode {
   const { data, isFetching, isFetchedAfterMount } = query;
-  if (data && (isFetchedAfterMount || !isFetching)) return children(data);
+  // Once open, it stays so through any later fetch.
+  const [open, setOpen] = useState(false);
+  if (!open && data && (isFetchedAfterMount || !isFetching)) setOpen(true);
+  if (open && data) return children(data);
   return (
     <Screen kind="form" title={title}>
       <Awaiting query={query} shape="row" count={1} />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { discardDraft, readDraft, saveDraft, useHasDraft } from '@/data/drafts';
 import type { Outcome } from '@/data/write';
@@ -33,23 +33,23 @@ const changesFrom = <Values extends FieldValues>(
 /** A form whose every change is kept on the device until it is sent or discarded. */
 export function useDraftForm<Values extends FieldValues, Parsed extends FieldValues, Reply>({
   draftKey,
-  schema,
   send,
-  onSent,
   ...options
 }: Options<Values, Parsed, Reply>): Form<Values, Parsed> & DraftControls {
   const [initial] = useState(options.initial);
   const [draft] = useState(() => readDraft<Partial<Values>>(draftKey));
-  const [id, setId] = useState(() => draft?.id ?? newId());
+  const id = useRef(draft?.id);
 
   const form = useSchemaForm({
-    schema,
+    ...options,
     initial: { ...initial, ...draft?.values },
-    send: (values) => send(values, id),
-    onSent(reply, values) {
-      discardDraft(draftKey);
-      setId(newId());
-      onSent?.(reply, values);
+    async send(values) {
+      const outcome = await send(values, (id.current ??= newId()));
+      if (outcome.ok) {
+        discardDraft(draftKey);
+        id.current = undefined;
+      }
+      return outcome;
     },
   });
 
@@ -60,11 +60,12 @@ export function useDraftForm<Values extends FieldValues, Parsed extends FieldVal
         formState: { values: true },
         callback({ values }) {
           const changes = changesFrom(initial, values);
-          if (Object.keys(changes).length > 0) saveDraft(draftKey, { id, values: changes });
+          if (Object.keys(changes).length > 0)
+            saveDraft(draftKey, { id: (id.current ??= newId()), values: changes });
           else discardDraft(draftKey);
         },
       }),
-    [subscribe, draftKey, id, initial],
+    [subscribe, draftKey, initial],
   );
 
   return { ...form, hasDraft: useHasDraft(draftKey), discard: () => form.reset(initial) };

@@ -6,8 +6,10 @@ import { Button } from '@/ui/Button';
 
 export function FollowButton({
   person: { id, following, displayName },
+  onFollow,
 }: {
   person: Person;
+  onFollow?: () => void;
 }): ReactNode {
   if (useMe().id === id) return null;
   const label = following ? 'Unfollow' : 'Follow';
@@ -17,7 +19,10 @@ export function FollowButton({
       name={`${label} ${displayName}`}
       kind={following ? 'quiet' : 'main'}
       needsNetwork
-      onPress={() => void setFollowing(id, !following)}
+      onPress={() => {
+        if (!following) onFollow?.();
+        void setFollowing(id, !following);
+      }}
     />
   );
 }

@@ -9,9 +9,11 @@ import { FollowButton } from './FollowButton';
 function PersonRow({
   person,
   detail = `@${person.handle}`,
+  onFollow,
 }: {
   person: Person;
   detail?: string;
+  onFollow?: () => void;
 }): ReactNode {
   return (
     <MediaRow
@@ -20,12 +22,18 @@ function PersonRow({
       title={person.displayName}
       titleVariant="label"
       detail={detail}
-      trailing={<FollowButton person={person} />}
+      trailing={<FollowButton person={person} onFollow={onFollow} />}
     />
   );
 }
 
-export function SuggestedPersonRow({ person }: { person: SuggestedPerson }): ReactNode {
+export function SuggestedPersonRow({
+  person,
+  onFollow,
+}: {
+  person: SuggestedPerson;
+  onFollow?: () => void;
+}): ReactNode {
   const { band, sharedCount } = person.match;
   return (
     <PersonRow
@@ -34,6 +42,7 @@ export function SuggestedPersonRow({ person }: { person: SuggestedPerson }): Rea
         band ? MATCH_LABELS[band] : `@${person.handle}`,
         sharedCount > 0 && `${sharedCount} in common`,
       )}
+      onFollow={onFollow}
     />
   );
 }

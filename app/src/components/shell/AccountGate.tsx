@@ -1,9 +1,11 @@
 import type { Me } from '@taste-archive/contract';
+import { useNavigation } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ComponentType, type ReactNode } from 'react';
 import { MemberContext, type Member } from '@/data/me';
 import { useReply } from '@/data/queries';
-import { sessionAtom } from '@/data/session';
+import { deviceOwnerAtom, sessionAtom } from '@/data/session';
+import { useRefreshAfterImport } from '@/data/use-import';
 import { Awaiting } from '@/ui/Awaiting';
 import { Screen } from '@/ui/Screen';
 import { closeSheet } from '@/ui/sheets/sheet';
@@ -15,25 +17,59 @@ interface Props {
   children: ReactNode;
 }
 
-/** Stands in front of the address that was asked for, so a visitor lands there after signing in. */
-export function AccountGate({ SignIn, ...props }: Props): ReactNode {
-  const session = useAtomValue(sessionAtom);
-  useEffect(closeSheet, [session]);
-  return session ? <SignedIn key={session.token} {...props} /> : <SignIn />;
-}
+type Admission = { member: Member } | { instead: ReactNode };
+
+const AdmissionContext = createContext<Admission>({ instead: null });
 
 const isOnboarded = (me: Me): me is Member => me.handle !== null;
 
-function SignedIn({ Onboarding, PendingDeletion, children }: Omit<Props, 'SignIn'>): ReactNode {
-  const query = useReply('GET /me', {});
-  const me = query.data;
-  if (!me)
-    return (
-      <Screen kind="gate" title="Taste Archive">
-        <Awaiting query={query} shape="card" />
-      </Screen>
-    );
-  if (me.status !== 'active') return <PendingDeletion me={me} />;
-  if (!isOnboarded(me)) return <Onboarding me={me} />;
-  return <MemberContext value={me}>{children}</MemberContext>;
+/** The pages that one member had open, and their searches, are not left for the next. */
+function useFreshStartForNextMember(): void {
+  const navigation = useNavigation<{ reset: (state: object) => void }>();
+  const owner = useAtomValue(deviceOwnerAtom);
+  const lastOwner = useRef(owner);
+  useEffect(() => {
+    if (lastOwner.current && lastOwner.current !== owner)
+      navigation.reset({ routes: [{ name: '(member)' }] });
+    lastOwner.current = owner;
+  }, [navigation, owner]);
+}
+
+/** Decides what every `Gated` part below it shows. */
+export function AccountGate({ SignIn, Onboarding, PendingDeletion, children }: Props): ReactNode {
+  const session = useAtomValue(sessionAtom);
+  const query = useReply('GET /me', {}, { enabled: Boolean(session) });
+  useEffect(closeSheet, [session]);
+  useFreshStartForNextMember();
+  useRefreshAfterImport();
+
+  function admit(me: Me | undefined): Admission {
+    if (!session) return { instead: <SignIn /> };
+    if (!me)
+      return {
+        instead: (
+          <Screen kind="gate" title="Taste Archive">
+            <Awaiting query={query} shape="card" />
+          </Screen>
+        ),
+      };
+    if (me.status !== 'active') return { instead: <PendingDeletion me={me} /> };
+    return isOnboarded(me) ? { member: me } : { instead: <Onboarding key={me.id} me={me} /> };
+  }
+
+  return <AdmissionContext value={admit(query.data)}>{children}</AdmissionContext>;
+}
+
+/**
+ * Stands in front of a screen, so a visitor lands there after signing in. It goes inside the
+ * navigators, since the address is lost whenever they are not mounted.
+ */
+export function Gated({ children }: { children: ReactNode }): ReactNode {
+  const admission = use(AdmissionContext);
+  if ('instead' in admission) return admission.instead;
+  return (
+    <MemberContext key={admission.member.id} value={admission.member}>
+      {children}
+    </MemberContext>
+  );
 }

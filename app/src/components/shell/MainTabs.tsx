@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { OUT_OF_REACH } from '@/device/keys';
 import { layout, useIsWide } from '@/ui/layout';
+import { Gated } from './AccountGate';
 import { MainNav, TABS } from './MainNav';
 
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
@@ -29,6 +30,7 @@ export function MainTabs(): ReactNode {
   return (
     <Tabs
       backBehavior="history"
+      layout={({ children }) => <Gated>{children}</Gated>}
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}

@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     cursor: 'pointer',
     userSelect: 'none',
+    touchAction: 'none',
   },
   hint: { lineHeight: TARGET },
 });

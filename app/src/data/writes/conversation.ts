@@ -3,6 +3,7 @@ import { refresh } from '../cache';
 import { dropCached, patchCached } from '../cached-things';
 import { api } from '../client';
 import { write, type Outcome } from '../write';
+import { isFromEarlierTry } from './resent';
 
 const showLiked = (id: string, liked: boolean): void =>
   patchCached<Post>(id, 'liked', (post) => ({
@@ -16,29 +17,43 @@ export const setLiked = (id: string, liked: boolean): Outcome =>
     optimistic: { target: id, show: () => showLiked(id, liked), undo: () => showLiked(id, !liked) },
   });
 
-const countComments = (postId: string, change: number): void =>
-  patchCached<Post>(postId, 'commentCount', (post) => ({
-    commentCount: post.commentCount + change,
-  }));
+/** The server counts, since a comment whose reply was lost may be counted already. */
+function recountComments(postId: string): void {
+  api('GET /posts/:id', { params: { id: postId } }).then(
+    ({ commentCount }) => patchCached<Post>(postId, 'commentCount', () => ({ commentCount })),
+    () => {},
+  );
+}
 
-export const addComment = (
+const sendDeletion = (id: string): Promise<unknown> =>
+  api('DELETE /comments/:id', { params: { id } });
+
+export function addComment(
   postId: string,
   body: Input<'POST /posts/:id/comments'>['body'],
-): Outcome =>
-  write({
-    send: () => api('POST /posts/:id/comments', { params: { id: postId }, body }),
-    onDone: () => countComments(postId, 1),
+): Outcome {
+  const sendComment = (): Promise<Comment> =>
+    api('POST /posts/:id/comments', { params: { id: postId }, body });
+  return write({
+    async send() {
+      // A comment cannot be edited, so it is replaced.
+      if (isFromEarlierTry(await sendComment(), body))
+        await sendDeletion(body.id).then(sendComment);
+    },
+    onDone: () => recountComments(postId),
     outdates: ['GET /posts/:id/comments'],
     inForm: true,
   });
+}
 
 export const deleteComment = ({ id, postId }: Comment): Outcome =>
   write({
-    send: () => api('DELETE /comments/:id', { params: { id } }),
+    send: () => sendDeletion(id),
     onDone() {
       dropCached(id);
-      countComments(postId, -1);
+      recountComments(postId);
     },
+    outdates: ['GET /activity'],
   });
 
 /** The member did not ask for this, so a failure only leaves the unread mark on. */

@@ -5,17 +5,16 @@ import { dropCached, patchCached } from '../cached-things';
 import { api, fileForm } from '../client';
 import { write, type Outcome } from '../write';
 
+const showImport = (run: Import): unknown =>
+  queryClient.setQueryData(queryKey('GET /imports/:id', { params: { id: run.id } }), run);
+
 const advance = (send: () => Promise<Import>): Outcome<Import> =>
-  write({
-    send,
-    onDone: (reply) =>
-      queryClient.setQueryData(queryKey('GET /imports/:id', { params: { id: reply.id } }), reply),
-    outdates: 'everything',
-  });
+  write({ send, onDone: showImport, outdates: 'everything' });
 
 export const uploadImport = (file: PickedFile): Outcome<Import> =>
   write({
     send: () => api('POST /imports', { body: fileForm(file) }),
+    onDone: showImport,
     outdates: ['GET /imports'],
     inForm: true,
   });

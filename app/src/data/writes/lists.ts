@@ -4,6 +4,7 @@ import { dropCached } from '../cached-things';
 import { api } from '../client';
 import { cachedItems, showItems } from '../list-items';
 import { write, type Outcome } from '../write';
+import { isFromEarlierTry } from './resent';
 
 export type ListFields = Omit<Input<'POST /lists'>['body'], 'id'>;
 
@@ -25,16 +26,19 @@ const saveList = (send: () => Promise<List>): Outcome<List> =>
     inForm: true,
   });
 
+const sendEdit = (id: string, body: ListFields): Promise<List> =>
+  api('PATCH /lists/:id', { params: { id }, body });
+
 export const createList = (id: string, fields: ListFields, firstWorkId?: string): Outcome<List> =>
   saveList(async () => {
     const list = await api('POST /lists', { body: { id, ...fields } });
     if (firstWorkId && list.itemCount === 0)
       await api('POST /lists/:id/items', { params: { id }, body: { workId: firstWorkId } });
-    return list;
+    return isFromEarlierTry(list, fields) ? sendEdit(id, fields) : list;
   });
 
 export const editList = (id: string, body: ListFields): Outcome<List> =>
-  saveList(() => api('PATCH /lists/:id', { params: { id }, body }));
+  saveList(() => sendEdit(id, body));
 
 export const deleteList = (id: string): Outcome =>
   write({

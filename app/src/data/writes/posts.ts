@@ -3,6 +3,7 @@ import { queryClient, queryKey } from '../cache';
 import { dropCached, patchCached } from '../cached-things';
 import { api } from '../client';
 import { write, type Outcome } from '../write';
+import { isFromEarlierTry } from './resent';
 
 export type PostFields = Required<Input<'PATCH /posts/:id'>['body']>;
 
@@ -33,11 +34,7 @@ const sendEdit = (id: string, body: PostFields): Promise<Post> =>
 export const publishPost = (id: string, workId: string, fields: PostFields): Outcome<Post> =>
   savePost(async () => {
     const post = await api('POST /posts', { body: { id, workId, ...fields } });
-    // An earlier try may have arrived though its reply did not, and the draft has changed since.
-    const current = Object.entries(fields).every(
-      ([field, value]) => post[field as keyof PostFields] === value,
-    );
-    return current ? post : sendEdit(id, fields);
+    return isFromEarlierTry(post, fields) ? sendEdit(id, fields) : post;
   });
 
 export const editPost = (id: string, fields: PostFields): Outcome<Post> =>

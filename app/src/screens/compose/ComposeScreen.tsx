@@ -2,6 +2,7 @@ import type { Work } from '@taste-archive/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { subjectOf } from '@/data/cached-things';
+import { newPostKey } from '@/data/drafts';
 import { useReply } from '@/data/queries';
 import { publishPost } from '@/data/writes/posts';
 import { Awaiting } from '@/ui/Awaiting';
@@ -25,7 +26,7 @@ export function ComposeScreen(): ReactNode {
       title={TITLE}
       verb="Publish"
       work={work}
-      draftKey={`work/${id}`}
+      draftKey={newPostKey(id)}
       send={(fields, postId) => publishPost(postId, id, fields)}
       onSent={(post) => router.replace(`/posts/${post.id}`)}
     />

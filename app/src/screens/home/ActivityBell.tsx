@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { refresh } from '@/data/cache';
 import { useReply } from '@/data/queries';
 import { IconButton } from '@/ui/IconButton';
 import { BellIcon } from '@/ui/icons';
@@ -9,6 +10,9 @@ import { radius } from '@/ui/tokens';
 export function ActivityBell(): ReactNode {
   const styles = useStyles();
   const unread = useReply('GET /activity/unread', {}, { pollMs: () => 60_000 }).data?.unread;
+  useEffect(() => {
+    if (unread) void refresh(['GET /activity']);
+  }, [unread]);
   return (
     <View>
       <IconButton

@@ -5,7 +5,7 @@ import { useReply } from '@/data/queries';
 import { Notice } from '@/ui/Notice';
 import { SectionTitle } from '@/ui/SectionTitle';
 
-export function EmptyFollowing(): ReactNode {
+export function EmptyFollowing({ onFollow }: { onFollow: () => void }): ReactNode {
   const people = useReply('GET /recommendations', { query: {} }).data?.users ?? [];
   return (
     <View>
@@ -15,7 +15,7 @@ export function EmptyFollowing(): ReactNode {
       />
       {people.length > 0 && <SectionTitle>People to follow</SectionTitle>}
       {people.map((person) => (
-        <SuggestedPersonRow key={person.id} person={person} />
+        <SuggestedPersonRow key={person.id} person={person} onFollow={onFollow} />
       ))}
     </View>
   );

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import type { FeedScope } from '@taste-archive/contract';
+import { useState, type ReactNode } from 'react';
 import { POST_ROWS } from '@/components/post/PostCard';
+import { refresh } from '@/data/cache';
 import { usePages } from '@/data/queries';
 import { Notice } from '@/ui/Notice';
 import { PagedList } from '@/ui/PagedList';
@@ -10,7 +12,7 @@ import { ActivityBell } from './ActivityBell';
 import { EmptyFollowing } from './EmptyFollowing';
 
 const EMPTY = {
-  following: <EmptyFollowing />,
+  following: <></>,
   everyone: (
     <Notice
       title="Nobody has posted yet"
@@ -20,13 +22,33 @@ const EMPTY = {
   ),
 };
 
+function Feed({ scope }: { scope: FeedScope }): ReactNode {
+  const feed = usePages('GET /feed', { query: { scope } });
+  // The people offered stay above the first one's posts until a refresh, so that more can be followed.
+  const [choosing, setChoosing] = useState(false);
+  const offersPeople = scope === 'following' && (choosing || feed.data?.length === 0);
+
+  function refreshHome(): Promise<unknown> {
+    setChoosing(false);
+    return Promise.all([feed.refresh(), refresh(['GET /activity/unread'])]);
+  }
+
+  return (
+    <PagedList
+      query={{ ...feed, refresh: refreshHome }}
+      rows={POST_ROWS}
+      header={offersPeople ? <EmptyFollowing onFollow={() => setChoosing(true)} /> : undefined}
+      empty={EMPTY[scope]}
+    />
+  );
+}
+
 export function HomeScreen(): ReactNode {
   const scope = useParamChoice('feed', { following: 'Following', everyone: 'Everyone' });
-  const feed = usePages('GET /feed', { query: { scope: scope.value } });
   return (
     <Screen kind="tab" title="Taste Archive" actions={<ActivityBell />}>
       <Segments label="Feed" {...scope} />
-      <PagedList key={scope.value} query={feed} rows={POST_ROWS} empty={EMPTY[scope.value]} />
+      <Feed key={scope.value} scope={scope.value} />
     </Screen>
   );
 }

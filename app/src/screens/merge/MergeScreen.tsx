@@ -1,5 +1,5 @@
 import type { Work } from '@taste-archive/contract';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { WorkPicker } from '@/components/work/WorkPicker';
 import { WORK_ROWS, WorkRow } from '@/components/work/WorkRow';
@@ -16,13 +16,17 @@ export function MergeScreen(): ReactNode {
       </Screen>
     );
 
-  const render = (work: Work): ReactNode => (
-    <WorkRow
-      work={work}
-      detail={describeWithSource(work)}
-      href={`/moderation/merge?duplicateId=${duplicateId ? `${duplicateId}&keptId=${work.id}` : work.id}`}
-    />
-  );
+  function render(work: Work): ReactNode {
+    const href = `/moderation/merge?duplicateId=${duplicateId ? `${duplicateId}&keptId=${work.id}` : work.id}`;
+    return (
+      <WorkRow
+        work={work}
+        detail={describeWithSource(work)}
+        href={href}
+        onPress={() => router.push(href)}
+      />
+    );
+  }
   return (
     <Screen title={duplicateId ? 'Pick the work to keep' : 'Pick the duplicate'}>
       <WorkPicker rows={{ ...WORK_ROWS, render }} />

@@ -2,7 +2,7 @@ import type { Me } from '@taste-archive/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ProfileFields, useProfileForm } from '@/components/forms/ProfileFields';
-import { signOut } from '@/data/writes/account';
+import { askToSignOut } from '@/components/sign-out';
 import { Button } from '@/ui/Button';
 import { Divider } from '@/ui/Divider';
 import { layout } from '@/ui/layout';
@@ -18,7 +18,7 @@ export function OnboardingScreen({ me }: { me: Me }): ReactNode {
       </Scroller>
       <Divider />
       <View style={[layout.section, layout.row]}>
-        <Button label="Sign out" kind="quiet" onPress={signOut} />
+        <Button label="Sign out" kind="quiet" onPress={askToSignOut} />
         <Button label="Continue" needsNetwork onPress={form.submit} style={layout.fill} />
       </View>
     </Screen>

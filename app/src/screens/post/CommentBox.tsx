@@ -17,9 +17,11 @@ const Words = NewComment.pick({ body: true });
 
 export function CommentBox({
   postId,
+  onSent,
   ref,
 }: {
   postId: string;
+  onSent: () => void;
   ref: Ref<CommentBoxHandle>;
 }): ReactNode {
   const styles = useStyles();
@@ -28,7 +30,12 @@ export function CommentBox({
     schema: Words,
     initial: { body: '' },
     send: ({ body }, id) => addComment(postId, { id, body }),
-    onSent: (): void => form.discard(),
+    onSent(_, { body }): void {
+      // What was typed while it was on its way stays.
+      const typed = form.getValues('body').trimStart();
+      form.reset({ body: typed.startsWith(body) ? typed.slice(body.length).trimStart() : typed });
+      onSent();
+    },
   });
   useImperativeHandle(ref, () => ({ focus: () => form.setFocus('body') }));
   return (

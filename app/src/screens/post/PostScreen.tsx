@@ -1,6 +1,6 @@
 import type { Comment, Post } from '@taste-archive/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { reportItem } from '@/components/report';
 import { subjectOf } from '@/data/cached-things';
 import { useMe } from '@/data/me';
@@ -31,6 +31,7 @@ export function PostScreen(): ReactNode {
   const query = useReply('GET /posts/:id', { params: { id } });
   const comments = usePages('GET /posts/:id/comments', { params: { id } });
   const commentBox = useRef<CommentBoxHandle>(null);
+  const [sent, setSent] = useState(0);
   const post = subjectOf<Post>(query, { id }, 'likeCount');
   if (!post)
     return (
@@ -38,6 +39,13 @@ export function PostScreen(): ReactNode {
         <Awaiting query={query} shape="card" count={1} />
       </Screen>
     );
+
+  async function showNewComment(): Promise<void> {
+    await comments.refetch({ cancelRefetch: false });
+    let loaded = await comments.fetchNextPage();
+    while (loaded.hasNextPage && !loaded.isError) loaded = await loaded.fetchNextPage();
+    setSent((count) => count + 1);
+  }
 
   const rows: RowKind<Comment> = {
     shape: 'round',
@@ -60,10 +68,11 @@ export function PostScreen(): ReactNode {
       <PagedList
         query={comments}
         rows={rows}
+        appended={sent}
         header={<FullPost post={post} onComment={() => commentBox.current?.focus()} />}
         empty={<Notice title="No comments yet" detail="Start the conversation below." />}
       />
-      <CommentBox ref={commentBox} postId={id} />
+      <CommentBox ref={commentBox} postId={id} onSent={() => void showNewComment()} />
     </Screen>
   );
 }

@@ -20,13 +20,16 @@ export function SearchScreen(): ReactNode {
   const [text, setText] = useState(params.q ?? '');
   const q = useSettled(text.trim());
   const { remember } = useRecentSearches();
+  const focused = useIsFocused();
 
-  // The address follows more slowly, since browsers limit how often it may change.
-  const inAddress = useSettled(q, ADDRESS_PAUSE_MS);
-  useEffect(() => navigation.setParams({ q: inAddress || undefined }), [navigation, inAddress]);
+  // The address follows more slowly, since browsers limit how often it may change. Back
+  // can bring back an address that had not caught up.
+  const inAddress = useSettled(q, ADDRESS_PAUSE_MS) || undefined;
+  useEffect(() => {
+    if (focused && params.q !== inAddress) navigation.setParams({ q: inAddress });
+  }, [navigation, focused, params.q, inAddress]);
 
   // A search that led somewhere is worth keeping; each half-typed word on the way is not.
-  const focused = useIsFocused();
   const rememberCurrent = useEffectEvent(() => remember(q));
   useEffect(() => {
     if (!focused) rememberCurrent();

@@ -4,6 +4,7 @@ import { WorkPicker } from '@/components/work/WorkPicker';
 import { WORK_ROWS, WorkRow } from '@/components/work/WorkRow';
 import type { RowKind } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
+import { Drafts } from './Drafts';
 
 const ROWS: RowKind<Work> = {
   ...WORK_ROWS,
@@ -13,6 +14,7 @@ const ROWS: RowKind<Work> = {
 export function UploadScreen(): ReactNode {
   return (
     <Screen kind="tab" title="Record a work">
+      <Drafts />
       <WorkPicker rows={ROWS} then="compose" />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -15,6 +16,7 @@ export interface FormOptions<Values extends FieldValues, Parsed extends FieldVal
   schema: z.ZodType<Parsed, Values>;
   initial: NoInfer<Values>;
   send: (values: Parsed) => Promise<Outcome<Reply>>;
+  /** Not called if the member has left the form in the meantime. */
   onSent?: (reply: Reply, values: Parsed) => void;
 }
 
@@ -36,16 +38,25 @@ export function useSchemaForm<Values extends FieldValues, Parsed extends FieldVa
     defaultValues: initial as DefaultValues<Values>,
   });
   const { isSubmitting } = form.formState;
+  const present = useRef(false);
+  useEffect(() => {
+    present.current = true;
+    return () => void (present.current = false);
+  }, []);
 
-  const sendValid = form.handleSubmit(async (values) => {
+  async function sendValid(values: Parsed): Promise<void> {
     const outcome = await send(values);
+    if (!present.current) return;
     if (outcome.ok) return onSent?.(outcome.reply, values);
     for (const [field, message] of Object.entries(outcome.fields ?? {})) {
       if (field in initial)
         form.setError(field as Path<Values>, { message }, { shouldFocus: true });
       else showToast(message);
     }
-  });
+  }
 
-  return { ...form, submit: () => (isSubmitting ? Promise.resolve() : sendValid()) };
+  return {
+    ...form,
+    submit: () => (isSubmitting ? Promise.resolve() : form.handleSubmit(sendValid)()),
+  };
 }

@@ -1,9 +1,10 @@
 import { usePathname } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { catchLostFocus } from '@/device/keys';
 import { IconButton } from '../IconButton';
 import { XIcon } from '../icons';
 import { layout, useIsWide } from '../layout';
@@ -21,7 +22,9 @@ export function SheetHost(): ReactNode {
   const wide = useIsWide();
   const still = useReducedMotion();
   const pathname = usePathname();
+  const closeButton = useRef<View>(null);
   useEffect(closeSheet, [pathname]);
+  useEffect(() => catchLostFocus(closeButton.current), [sheet]);
 
   if (!sheet) return <Toasts position="bottom-center" />;
   return (
@@ -57,7 +60,7 @@ export function SheetHost(): ReactNode {
             <Text variant="heading" level={1} numberOfLines={2} style={layout.fill}>
               {sheet.title}
             </Text>
-            <IconButton label="Close" glyph={XIcon} onPress={closeSheet} />
+            <IconButton ref={closeButton} label="Close" glyph={XIcon} onPress={closeSheet} />
           </View>
           <ScrollView key={sheet.title} keyboardShouldPersistTaps="handled">
             {sheet.content}
