@@ -9,9 +9,9 @@ import { MainNav, TABS } from './MainNav';
 
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   function open({ name }: { name: string }): void {
-    const target = state.routes.find((route) => route.name === name)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate(name);
+    const tab = state.routes.find((route) => route.name === name);
+    navigation.emit({ type: 'tabPress', target: tab?.key, canPreventDefault: true });
+    navigation.navigate(name, tab?.params);
   }
   return (
     <MainNav
