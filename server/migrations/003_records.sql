@@ -36,11 +36,20 @@ CREATE TABLE rating_tallies (
   PRIMARY KEY (work_id, rating)
 );
 
+-- Whether the tallies leave a member out. The tallies job makes this follow `concealed`.
+ALTER TABLE users ADD untallied boolean NOT NULL DEFAULT false;
+-- Written with =, which the planner expects few rows to meet. With <> it would read them all.
+CREATE INDEX users_to_tally ON users (id) WHERE untallied = NOT concealed;
+
 CREATE FUNCTION tally_ratings() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  authors uuid[] := ARRAY(SELECT DISTINCT author_id FROM changed);
 BEGIN
+  PERFORM FROM users WHERE id = ANY (authors) FOR KEY SHARE;
   INSERT INTO rating_tallies AS tally
   SELECT work_id, rating, count(*) * TG_ARGV[0]::integer FROM changed
   WHERE published AND rating IS NOT NULL
+    AND author_id NOT IN (SELECT id FROM users WHERE id = ANY (authors) AND untallied)
   GROUP BY work_id, rating ORDER BY work_id, rating
   ON CONFLICT (work_id, rating) DO UPDATE SET count = tally.count + excluded.count;
   RETURN NULL;

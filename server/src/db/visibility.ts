@@ -35,9 +35,9 @@ const NARROWED_TABLES = `
   counted_ratings AS NOT MATERIALIZED (
     SELECT work_id, rating, count FROM rating_tallies
     UNION ALL
-    SELECT w.id, rating, -1 FROM works w, users u, LATERAL (
+    SELECT w.id, rating, CASE WHEN concealed THEN -1 ELSE 1 END FROM works w, users u, LATERAL (
       SELECT rating FROM posts WHERE work_id = w.id AND author_id = u.id AND published OFFSET 0) p
-    WHERE u.concealed AND rating IS NOT NULL),
+    WHERE untallied = NOT concealed AND rating IS NOT NULL),
 
   unseen AS MATERIALIZED (
     SELECT ARRAY(

@@ -4,6 +4,7 @@ import { eraseJob } from '../privileged/deletion/erase';
 import { recommendationsJob } from '../privileged/recommendations/job';
 import { tidyJob } from '../privileged/sign-in/tidy';
 import { undoImportJob } from '../privileged/undo-import/works';
+import { talliesJob } from '../privileged/tallies';
 import type { Job } from './job';
 
 export const JOBS: Record<string, Job> = {
@@ -13,6 +14,7 @@ export const JOBS: Record<string, Job> = {
   'expire-imports': expireImportsJob,
   'preview-import': previewImportJob,
   recommendations: recommendationsJob,
+  tallies: talliesJob,
   tidy: tidyJob,
   'undo-import': undoImportJob,
 };
