@@ -68,12 +68,13 @@ test.each([
   ['two equal works', rated(['Twin', 1999]), [twinA, twinB]],
 ])('never silently takes %s', async (_, file, candidates) => {
   const member = await importer(world);
-  const preview = await member.preview(file);
+  const [preview, second] = [await member.preview(file), await member.preview(file)];
   expect(preview.summary.works.matched).toBe(0);
   const unsure = await member.titles(preview, 'unsure');
   expect(ids(unsure.flatMap((title) => title.candidates)).sort()).toEqual(ids(candidates).sort());
 
   await member.apply(preview);
+  expect((await member.apply(second)).summary.records.posts).toBe(0);
   expect(new Set((await member.posts()).map(({ work }) => work.source))).toEqual(
     new Set(['member']),
   );

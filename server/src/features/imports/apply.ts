@@ -1,4 +1,5 @@
 import { sql } from '../../db/sql';
+import { findArtists } from './records/artists';
 import { readWaitingLists, type WaitingList } from './records/list-parts';
 import { placeLists } from './records/lists';
 import {
@@ -11,7 +12,7 @@ import {
   type Tally,
 } from './records/plan';
 import type { Subject } from './records/subjects';
-import { findArtists, settleWorks } from './records/targets';
+import { settleWorks } from './records/works';
 import { reusePlans, type Run } from './run';
 
 const LISTS_PER_STEP = 50;

@@ -2,6 +2,7 @@ import { invalidField } from '@taste-archive/contract';
 import { sumBy, uniqBy } from 'es-toolkit';
 import { sql } from '../../db/sql';
 import { matchTitles } from './match/match-titles';
+import { findArtists } from './records/artists';
 import { layOut, readWaitingLists } from './records/list-parts';
 import {
   addTally,
@@ -13,7 +14,6 @@ import {
   tallyOf,
   type Tally,
 } from './records/plan';
-import { findArtists } from './records/targets';
 import type { Run } from './run';
 
 async function tallyPlans(run: Run): Promise<Tally> {

@@ -68,6 +68,7 @@ export class Collector {
   }
 
   addArtist(artist: LikedArtist): void {
+    if (this.artists.length === LIMITS.importLists) throw tooLarge(LIMITS.importLists, 'artists');
     this.artists.push({ ...artist, rows: [++this.rowCount] });
   }
 

@@ -3,24 +3,30 @@ import { chunk } from 'es-toolkit';
 import { EXPORT_FILE } from '../../export/format';
 import type { History } from '../history';
 import { Collector } from './collector';
+import { refuseTooManyRows } from './csv';
 import { unreadable } from './refusals';
 import { readTables } from './tables';
 import { readOwnExport } from './taste-archive';
-import { openUpload, readStart, type Upload } from './upload';
+import { openUpload, readStart, type SourceFile, type Upload } from './upload';
 import { settleViewings } from './viewings';
+
+/** The CSV files beside it only repeat it. */
+async function findOwnExport(files: SourceFile[]): Promise<SourceFile | undefined> {
+  const [first, second] = files;
+  if (first && !second && /^\s*\{/.test(await readStart(first))) return first;
+  return files.find(({ path }) => path.endsWith(EXPORT_FILE));
+}
 
 /** Reads an upload, or refuses it with a message that names the cause. */
 export async function readHistory(upload: Upload, now: Date): Promise<History> {
   if (!upload.bytes.length) throw unreadable('This file is empty');
   const files = await openUpload(upload);
   const history = new Collector(now);
-  // The CSV files beside our own export only repeat it.
-  const own = files.find(({ path }) => path.endsWith(EXPORT_FILE));
-  for (const file of own ? [own] : files) {
-    const start = await readStart(file);
-    if (file === own || (files.length === 1 && /^\s*\{/.test(start)))
-      await readOwnExport(file, history);
-    else await readTables(file, start, history);
+  const own = await findOwnExport(files);
+  if (own) await readOwnExport(own, history);
+  else {
+    await refuseTooManyRows(files);
+    for (const file of files) await readTables(file, history);
   }
 
   const { service, rowCount, artists, skipped } = history;

@@ -32,11 +32,7 @@ function recognise(header: string[], path: string): Table | undefined {
 }
 
 /** Reads a CSV file by its header. What stands above the header is not a row. */
-export async function readTables(
-  file: SourceFile,
-  start: string,
-  history: Collector,
-): Promise<void> {
+export async function readTables(file: SourceFile, history: Collector): Promise<void> {
   const { path } = file;
   const strayLines: number[] = [];
   let table: Table | undefined;
@@ -56,7 +52,7 @@ export async function readTables(
   }
 
   let rowsUnderHeader = 0;
-  await readCsv(file, start, (values, line) => {
+  await readCsv(file, (values, line) => {
     history.countLine();
     if (!filledWidth(values)) return;
     // A Letterboxd list has a second table, under a first one of a single row.
