@@ -11,7 +11,7 @@ CREATE TABLE imports (
   visibility text NOT NULL DEFAULT 'private' CHECK (visibility IN ('public', 'private')),
   row_count integer NOT NULL,
   skipped_count integer NOT NULL,
-  title_count integer NOT NULL,
+  title_count integer NOT NULL DEFAULT 0,
   -- How far matching, and then applying, has come.
   titles_done integer NOT NULL DEFAULT 0,
   failures smallint NOT NULL DEFAULT 0,

@@ -7,8 +7,13 @@ import { expect, test } from 'vitest';
 import { readHistory } from '../../../server/src/features/imports/readers/read-history';
 import { goodreads, imdb, letterboxd, rym, storygraph, zip } from '../../support/export-files';
 
-const read = async (content) =>
-  readHistory({ name: 'a.csv', bytes: Buffer.from(await content) }, new Date('2025-01-01'));
+async function read(content) {
+  const history = await readHistory(
+    { name: 'a.csv', bytes: Buffer.from(await content) },
+    new Date('2025-01-01'),
+  );
+  return { ...history, titles: [...history.titles()] };
+}
 const ownExport = readFileSync(new URL('export-v1.json', import.meta.url), 'utf8');
 const words = 'One; two, "three"\nand\tfour';
 const samples = [

@@ -17,6 +17,8 @@ export interface Title {
   keys: [string, ...string[]];
   /** What stays the same in a later export, even when the service has renamed the work. */
   traces?: string[];
+  /** The years of the file's other titles of this name. */
+  otherYears?: (number | null)[];
 }
 
 /** Becomes a post. */
@@ -76,10 +78,15 @@ export interface Facts {
   items: { list: number; note: string | null; row: number }[];
 }
 
+export interface TitleFacts {
+  title: Title;
+  facts: Facts;
+}
+
 export interface History {
   service: ImportService;
   rowCount: number;
-  titles: { title: Title; facts: Facts }[];
+  titles: () => Iterable<TitleFacts>;
   lists: SourceList[];
   artists: Sourced<LikedArtist>[];
   skipped: SkippedRow[];

@@ -15,7 +15,7 @@ export interface Run {
 }
 
 /** So many titles share a transaction, which keeps its locks brief. */
-export const BATCH_SIZE = 500;
+export const BATCH_SIZE = 250;
 /** Long reviews make a batch smaller. */
 export const BATCH_BYTES = 2 ** 19;
 

@@ -2,16 +2,18 @@ import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
 import { VIEWER } from '../../db/visibility';
 import type { History } from './history';
-import { BATCH_BYTES } from './run';
 
-function* numberedJsonBatches(rows: object[]): Generator<string> {
-  let batch = '';
-  for (const [number, row] of rows.entries()) {
-    batch += `,${JSON.stringify({ ...row, number })}`;
-    if (batch.length < BATCH_BYTES && number < rows.length - 1) continue;
+const BATCH_LENGTH = 50_000;
+
+function* numberedJsonBatches(rows: Iterable<object>): Generator<string> {
+  let [batch, number] = ['', 0];
+  for (const row of rows) {
+    batch += `,${JSON.stringify({ number: number++, ...row })}`;
+    if (batch.length < BATCH_LENGTH) continue;
     yield `[${batch.slice(1)}]`;
     batch = '';
   }
+  if (batch) yield `[${batch.slice(1)}]`;
 }
 
 /** Stores what a file says as a new import, and resolves to its id. */
@@ -23,11 +25,11 @@ export async function stage(
 ): Promise<string> {
   const { id } = await tx.one<{ id: string }>(sql`
     INSERT INTO imports (
-      user_id, service, file_name, row_count, skipped_count, title_count, artists, created_at)
-    VALUES (${VIEWER}, ${service}, ${fileName}, ${rowCount}, ${skipped.length}, ${titles.length},
+      user_id, service, file_name, row_count, skipped_count, artists, created_at)
+    VALUES (${VIEWER}, ${service}, ${fileName}, ${rowCount}, ${skipped.length},
       ${JSON.stringify(artists)}, ${now})
     RETURNING id`);
-  for (const batch of numberedJsonBatches(titles)) {
+  for (const batch of numberedJsonBatches(titles())) {
     await tx.run(sql`
       INSERT INTO import_titles (import_id, number, title, facts)
       SELECT ${id}, * FROM json_to_recordset(${batch}) AS (number integer, title json, facts json)`);
@@ -42,5 +44,8 @@ export async function stage(
       INSERT INTO import_skips
       SELECT ${id}, * FROM json_to_recordset(${batch}) AS (number integer, skip json)`);
   }
+  await tx.run(sql`
+    UPDATE imports SET title_count = (SELECT count(*) FROM import_titles WHERE import_id = ${id})
+    WHERE id = ${id}`);
   return id;
 }

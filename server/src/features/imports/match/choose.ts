@@ -13,8 +13,6 @@ const DOUBTFUL_YEARS = 3;
 export interface Wanted extends Title {
   /** Letterboxd lists some series as films. */
   mayBeSeries: boolean;
-  /** The years of every title of this name in the file. */
-  yearsInFile: Set<number | null>;
 }
 
 interface Likeness {
@@ -50,7 +48,7 @@ function doubt(title: Wanted, work: Candidate): number | undefined {
   if (yearsApart === 0) return sameCreator ? DOUBT.creatorAndYear : DOUBT.year;
   // A book's year may be that of any edition.
   if (sameCreator && title.type === 'book') return DOUBT.creator;
-  if (title.yearsInFile.has(work.year)) return undefined;
+  if (title.otherYears?.includes(work.year)) return undefined;
   if (sameCreator) return (yearsApart ?? 0) <= 1 ? DOUBT.creator : undefined;
   return yearsApart === 1 ? DOUBT.yearOneOff : undefined;
 }
@@ -104,7 +102,8 @@ export function chooseCandidates(
     ...found.byExternalId,
     ...among(found.byTitle, ({ yearsApart, sameCreator, otherCreator, otherId }, work) => {
       if (yearsApart === 0) return true;
-      if (otherId || work.type !== title.type || title.yearsInFile.has(work.year)) return false;
+      if (otherId || work.type !== title.type || title.otherYears?.includes(work.year))
+        return false;
       if (otherCreator) return sharePerson(surnames(title.creators), surnames(work.creators));
       return sameCreator || (yearsApart ?? 0) <= DOUBTFUL_YEARS;
     }),

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { MatchOutcome } from '@taste-archive/contract';
-import { chunk, compact } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { Queries } from '../../../db/queries';
 import { sql } from '../../../db/sql';
 import { sameNameKey } from '../../../text/normalise';
@@ -18,30 +18,21 @@ interface Match {
   candidates: string[];
 }
 
-async function readTitles({ db, id, service }: Run): Promise<Numbered[]> {
-  const titles: Numbered[] = [];
-  const yearsByName = new Map<string, Set<number | null>>();
-  for (;;) {
-    const rows = await db.all<{ number: number; title: Title }>(sql`
-      SELECT number, title FROM import_titles
-      WHERE import_id = ${id} AND number >= ${titles.length} AND number < ${titles.length + BATCH_SIZE}
-      ORDER BY number`);
-    if (!rows.length) return titles;
-    for (const { number, title } of rows) {
-      const name = `${title.type} ${sameNameKey(title.title)}`;
-      const yearsInFile = (yearsByName.get(name) ?? new Set()).add(title.year);
-      yearsByName.set(name, yearsInFile);
-      titles.push({ ...title, number, yearsInFile, mayBeSeries: service === 'letterboxd' });
-    }
-  }
+async function readBatch({ db, id, service }: Run, start: number): Promise<Numbered[]> {
+  const rows = await db.all<{ number: number; title: Title }>(sql`
+    SELECT number, title FROM import_titles
+    WHERE import_id = ${id} AND number >= ${start} AND number < ${start + BATCH_SIZE} ORDER BY number`);
+  const mayBeSeries = service === 'letterboxd';
+  return rows.map(({ number, title }) => Object.assign(title, { number, mayBeSeries }));
 }
 
 async function matchBatch(
   db: Queries,
-  titles: Wanted[],
-  recalled: Map<Title, string>,
+  titles: Numbered[],
+  recalled: Map<number, string>,
 ): Promise<(title: Wanted) => Match> {
-  const knownIds = (title: Title): string[] => compact([recalled.get(title), title.workId]);
+  const knownIds = (title: Numbered): string[] =>
+    compact([recalled.get(title.number), title.workId]);
   const kept = await find.keptIds(db, titles.flatMap(knownIds));
   const matched = new Map<Wanted, ReturnType<typeof chooseWork>>();
   for (const title of titles) {
@@ -84,13 +75,14 @@ const standIn = ({ type, title, year, creators: [creator = ''] }: Title): string
 
 export async function matchTitles(run: Run): Promise<void> {
   const { db, id } = run;
-  const titles = await readTitles(run);
-  const recalled = await recall(run, titles);
-  for (const batch of chunk(titles, BATCH_SIZE)) {
+  const recalled = await recall(run);
+  for (let start = 0; ; start += BATCH_SIZE) {
+    const batch = await readBatch(run, start);
+    if (!batch.length) return;
     const matchOf = await matchBatch(db, batch, recalled);
     const matches = batch.map((title) => [
       title.number,
-      { ...matchOf(title), standIn: standIn(title) },
+      { standIn: standIn(title), ...matchOf(title) },
     ]);
     await db.run(sql`
       WITH matched AS (

@@ -1,13 +1,13 @@
-import { sql } from '../../../db/sql';
+import { sql, type Sql } from '../../../db/sql';
 import { VIEWER } from '../../../db/visibility';
 import type { Title } from '../history';
 import type { Run } from '../run';
 
-type Named = Pick<Title, 'keys' | 'traces'>;
+type Named = Pick<Title, 'keys' | 'traces'> & { number: number };
 type Earlier = Named & { workId: string };
 
 /** Pairs the titles of two files by the traces that belong to one title in each. */
-function pairByTrace(earlier: Earlier[], titles: Title[]): [Title, string][] {
+function pairByTrace(earlier: Earlier[], titles: Named[]): [Named, string][] {
   function byTrace<Traced extends Named>(all: Traced[]): Map<string, Traced | undefined> {
     const found = new Map<string, Traced | undefined>();
     for (const title of all)
@@ -22,9 +22,9 @@ function pairByTrace(earlier: Earlier[], titles: Title[]): [Title, string][] {
   });
 }
 
-function recallFrom(earlier: Earlier[], titles: Title[]): [Title, string][] {
+function recallFrom(earlier: Earlier[], titles: Named[]): [Named, string][] {
   const byKey = new Map(earlier.flatMap(({ keys, workId }) => keys.map((key) => [key, workId])));
-  const recalled = new Map<Title, string>();
+  const recalled = new Map<Named, string>();
   for (const title of titles) {
     const workId = title.keys.map((key) => byKey.get(key)).findLast(Boolean);
     if (workId) recalled.set(title, workId);
@@ -42,18 +42,23 @@ function recallFrom(earlier: Earlier[], titles: Title[]): [Title, string][] {
   return [...recalled, ...renamed];
 }
 
-/** The works that these titles became in the member's own earlier imports, picks included. */
-export async function recall({ db, service }: Run, titles: Title[]): Promise<Map<Title, string>> {
+/** By number, the works that titles became in the member's own earlier imports, picks included. */
+export async function recall({ db, id, service }: Run): Promise<Map<number, string>> {
   const imports = await db.all<{ id: string }>(sql`
     SELECT id FROM imports WHERE user_id = ${VIEWER} AND service = ${service} AND added IS NOT NULL
     ORDER BY created_at DESC`);
-  const recalled = new Map<Title, string>();
-  for (const { id } of imports) {
-    const earlier = await db.all<Earlier>(sql`
-      SELECT title->'keys' AS keys, title->'traces' AS traces, work_id AS "workId"
-      FROM import_titles WHERE import_id = ${id} AND facts IS NULL`);
-    for (const [title, workId] of recallFrom(earlier, titles))
-      if (!recalled.has(title)) recalled.set(title, workId);
+  const read = (where: Sql): Promise<Earlier[]> =>
+    db.all(sql`
+      SELECT number, title->'keys' AS keys, title->'traces' AS traces, work_id AS "workId"
+      FROM import_titles WHERE ${where}`);
+
+  const recalled = new Map<number, string>();
+  let titles: Named[] | undefined;
+  for (const other of imports) {
+    titles ??= await read(sql`import_id = ${id}`);
+    const earlier = await read(sql`import_id = ${other.id} AND facts IS NULL`);
+    for (const [{ number }, workId] of recallFrom(earlier, titles))
+      if (!recalled.has(number)) recalled.set(number, workId);
     if (recalled.size === titles.length) break;
   }
   return recalled;

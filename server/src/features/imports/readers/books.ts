@@ -42,7 +42,7 @@ export function shelve(reading: Reading): Required<Omit<Row, 'title'>> {
     marks.push({ kind: 'seen', seenOn, addedAt: readAt });
 
   return {
-    verdicts: judged ? [{ ...verdict, consumedOn: lastDay, postedAt: readAt }] : [],
+    verdicts: judged ? [{ consumedOn: lastDay, postedAt: readAt, ...verdict }] : [],
     marks,
     items: [...new Set([...shelves, status])]
       .filter((shelf) => !BUILT_IN.includes(shelf.toLowerCase()))

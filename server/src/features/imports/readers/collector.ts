@@ -7,14 +7,19 @@ import {
   type SkippedRow,
 } from '@taste-archive/contract';
 import { union } from 'es-toolkit';
+import { sameNameKey } from '../../../text/normalise';
 import { refuseFutureDate } from '../../input-rules';
-import type { History, LikedArtist, Row, SourceList } from '../history';
+import type { History, LikedArtist, Row, SourceList, Title, TitleFacts } from '../history';
 import { excerpt } from './cells';
+import { packRow, unpackRows } from './packed-rows';
 import { Skip, tooLarge, unreadable } from './refusals';
+import { settleViewings } from './viewings';
 
 /** More than anyone records of one work. Past it, comparing the records would hold up the server. */
-const FACTS_PER_TITLE = 2000;
-const NAMES_PER_TITLE = 20;
+const ROWS_PER_TITLE = 2000;
+const OTHER_YEARS = 100;
+
+const nameOf = ({ type, title }: Title): string => `${type} ${sameNameKey(title)}`;
 
 function limitLength(texts: (string | null | undefined)[], limit: number, what: string): void {
   if (texts.some((text) => text && text.length > limit && textLength(text) > limit))
@@ -25,10 +30,11 @@ function limitLength(texts: (string | null | undefined)[], limit: number, what: 
 export class Collector {
   service: ImportService | undefined;
   rowCount = 0;
-  readonly titles = new Map<string, History['titles'][number]>();
   readonly lists = new Map<string, SourceList & { number: number }>();
   readonly artists: History['artists'] = [];
   readonly skipped: SkippedRow[] = [];
+  private readonly rowsByTitle = new Map<string, Buffer[]>();
+  private readonly yearsByName = new Map<string, Title['year'][]>();
   private lineCount = 0;
 
   constructor(private readonly now: Date) {}
@@ -48,7 +54,7 @@ export class Collector {
       read();
     } catch (error) {
       if (!(error instanceof Skip)) throw error;
-      this.skip({ ...place, title: title(), reason: error.message });
+      this.skip({ title: title(), reason: error.message, ...place });
     }
   }
 
@@ -81,21 +87,25 @@ export class Collector {
     // A row on several shelves weighs as much as several rows.
     items.slice(1).forEach(() => this.countLine());
 
-    const known = this.titles.get(title.keys[0]) ?? {
-      title: { ...title, creators: title.creators.slice(0, NAMES_PER_TITLE) },
-      facts: { verdicts: [], marks: [], items: [] },
-    };
-    const { facts } = known;
-    if (facts.verdicts.length + facts.marks.length + facts.items.length >= FACTS_PER_TITLE)
-      throw new Skip(`One work has more than ${FACTS_PER_TITLE.toLocaleString('en')} rows`);
-    this.titles.set(title.keys[0], known);
-    known.title.keys.push(...title.keys.filter((key) => !known.title.keys.includes(key)));
-    known.title.traces &&= union(known.title.traces, title.traces ?? []);
+    const rows = this.rowsByTitle.get(title.keys[0]) ?? [];
+    if (rows.length === ROWS_PER_TITLE)
+      throw new Skip(`One work has more than ${ROWS_PER_TITLE.toLocaleString('en')} rows`);
+    if (!rows.length) {
+      const name = nameOf(title);
+      this.yearsByName.set(name, union(this.yearsByName.get(name) ?? [], [title.year]));
+    }
+    const row = packRow(++this.rowCount, { title, verdicts, marks, items: numbered }, !rows.length);
+    this.rowsByTitle.set(title.keys[0], rows.concat(row));
+  }
 
-    const row = ++this.rowCount;
-    facts.verdicts.push(...verdicts.map((verdict) => ({ ...verdict, rows: [row] })));
-    facts.marks.push(...marks.map((mark) => ({ ...mark, rows: [row] })));
-    facts.items.push(...numbered.map((item) => ({ ...item, row })));
+  /** Made anew for each reading, so that only one title's objects exist at a time. */
+  *titles(): Generator<TitleFacts> {
+    for (const rows of this.rowsByTitle.values()) {
+      const { title, facts } = unpackRows(rows);
+      const years = this.yearsByName.get(nameOf(title)) ?? [];
+      title.otherYears = years.filter((year) => year !== title.year).slice(0, OTHER_YEARS);
+      yield { title, facts: settleViewings(facts) };
+    }
   }
 
   private check({ title, verdicts, marks, items }: Required<Row>): void {

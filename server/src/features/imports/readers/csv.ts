@@ -23,12 +23,14 @@ export async function readCsv(
     relax_column_count: true,
     ignore_last_delimiters: MAX_COLUMNS,
     max_record_size: MAX_RECORD_SIZE,
-    on_record: (values) => void take(values, ++line),
   });
-  await pipeline(file.read(), parser.resume()).catch((error: unknown) => {
+  async function takeEach(records: AsyncIterable<string[]>): Promise<void> {
+    for await (const values of records) take(values, ++line);
+  }
+  await pipeline(file.read(), parser, takeEach).catch((error: unknown) => {
     if (!(error instanceof CsvError)) throw error;
     throw unreadable(
-      `Line ${line + 1} of ${file.path} is cut off, or has a quotation mark that is never closed`,
+      `Line ${parser.info.records + 1} of ${file.path} is cut off, or has a quotation mark that is never closed`,
     );
   });
 }

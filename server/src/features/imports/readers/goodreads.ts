@@ -33,7 +33,6 @@ export const goodreadsReader: CsvReader = {
       });
     }
     return {
-      ...shelved,
       title: {
         type: 'book',
         title: fullTitle.replace(SERIES, ''),
@@ -43,6 +42,7 @@ export const goodreadsReader: CsvReader = {
         externalIds: { goodreads: [id], isbn: readIsbns(cells.text('ISBN13'), cells.text('ISBN')) },
         keys: [id || `${fullTitle} by ${cells.text('Author')}`],
       },
+      ...shelved,
     };
   },
 };

@@ -37,7 +37,7 @@ function readEntry(cells: Cells): Row {
   const days = `${verdict.postedAt} ${verdict.consumedOn}`;
   return {
     title: film(cells, { trace: verdict.consumedOn ? days : undefined }),
-    verdicts: [{ ...verdict, entry: cells.text(URI) || days }],
+    verdicts: [{ entry: cells.text(URI) || days, ...verdict }],
   };
 }
 
@@ -46,9 +46,9 @@ function readMarked(cells: Cells, { path }: { path: string }): Row {
   const title = markedFilm(cells);
   const name = basename(path).toLowerCase();
   const mark = { seenOn: [], addedAt: cells.time('Date') };
-  if (name.includes('watchlist')) return { title, marks: [{ ...mark, kind: 'later' }] };
+  if (name.includes('watchlist')) return { title, marks: [{ kind: 'later', ...mark }] };
   if (name.includes('watched')) return { title, verdicts: [viewing(cells)] };
-  if (/^films\b|like/.test(name)) return { title, marks: [{ ...mark, kind: 'liked' }] };
+  if (/^films\b|like/.test(name)) return { title, marks: [{ kind: 'liked', ...mark }] };
   throw unreadable(
     `Letterboxd’s watched.csv, watchlist.csv and films.csv (your likes) look alike inside. Give ${path} its own name back, or choose the whole ZIP file`,
   );

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-import { chunk } from 'es-toolkit';
 import { EXPORT_FILE } from '../../export/format';
 import type { History } from '../history';
 import { Collector } from './collector';
@@ -8,7 +6,6 @@ import { unreadable } from './refusals';
 import { readTables } from './tables';
 import { readOwnExport } from './taste-archive';
 import { openUpload, readStart, type SourceFile, type Upload } from './upload';
-import { settleViewings } from './viewings';
 
 /** The CSV files beside it only repeat it. */
 async function findOwnExport(files: SourceFile[]): Promise<SourceFile | undefined> {
@@ -35,10 +32,6 @@ export async function readHistory(upload: Upload, now: Date): Promise<History> {
       'Its header is not that of an export from Letterboxd, Goodreads, The StoryGraph, IMDb or Rate Your Music',
     );
   }
-  const titles = [...history.titles.values()];
-  for (const batch of chunk(titles, 1000)) {
-    for (const title of batch) title.facts = settleViewings(title.facts);
-    await setImmediate();
-  }
+  const titles = history.titles.bind(history);
   return { service, rowCount, titles, lists: [...history.lists.values()], artists, skipped };
 }

@@ -15,9 +15,9 @@ function parse<Record>(schema: z.ZodType<Record>, value: unknown): Record {
 }
 
 const titleOf = ({ id, ...work }: format.ExportedWork): Title => ({
-  ...work,
   workId: id,
   keys: [id],
+  ...work,
 });
 
 /** What moderators hid does not come back as public. */
@@ -32,7 +32,7 @@ function sectionReaders(history: Collector): Map<unknown, (value: unknown) => vo
       const verdict = { rating, body, consumedOn, spoiler, postedAt, editedAt };
       history.addRow({
         title: titleOf(post.work),
-        verdicts: [{ ...verdict, private: isPrivate(post) }],
+        verdicts: [{ private: isPrivate(post), ...verdict }],
       });
     },
     archive(value: unknown) {

@@ -65,7 +65,9 @@ function planEntry(subject: Subject, known: Known[], run: Run): PlannedEntry | u
   );
   if (!used.length) return undefined;
   return {
-    ...strongest,
+    kind: strongest.kind,
+    addedAt: strongest.addedAt,
+    private: strongest.private,
     id: subject.id,
     isArtist: subject.isArtist,
     isNew,
@@ -83,7 +85,9 @@ export async function planEntries(run: Run, all: Subject[]): Promise<PlannedEntr
 export async function saveEntries(run: Run, entries: PlannedEntry[]): Promise<void> {
   if (!entries.length) return;
   const rows = entries.map((entry) => ({
-    ...entry,
+    id: entry.id,
+    kind: entry.kind,
+    seenOn: entry.seenOn,
     [entry.isArtist ? 'artistId' : 'workId']: entry.id,
     private: !!entry.private,
     visibility: visibilityOf(entry, run),

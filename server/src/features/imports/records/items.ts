@@ -25,7 +25,7 @@ export async function planItems(
     return items.flatMap((item) => {
       const list = lists.get(item.list);
       const isNew = list && !wasDeleted(list) && !list.parts.some(({ id }) => holders.has(id));
-      return isNew ? { ...item, workId } : [];
+      return isNew ? { workId, ...item } : [];
     });
   });
 }

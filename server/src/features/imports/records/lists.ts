@@ -42,7 +42,7 @@ async function placeList(run: Run, waiting: WaitingList): Promise<string[]> {
     const suffix = part > 1 || placements.length > 1 ? ` (part ${part})` : '';
     const id = earlierId ?? (await createList(run, list, suffix));
     if (!earlierId) made.push(id);
-    const placed = items.splice(0, count).map((item, at) => ({ ...item, position: position + at }));
+    const placed = items.splice(0, count).map((item, at) => ({ position: position + at, ...item }));
     await db.run(sql`
       WITH placed AS (
         INSERT INTO list_items (list_id, work_id, position, note)

@@ -1,5 +1,5 @@
 import type { Import } from '@taste-archive/contract';
-import { groupBy, mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { sql, type Sql } from '../../../db/sql';
 import type { Facts, Title } from '../history';
 import { BATCH_BYTES, BATCH_SIZE, type Run } from '../run';
@@ -61,13 +61,19 @@ export function readWaitingTitles(run: Run, after = BEFORE_ALL): Promise<Waiting
   return run.db.all(selectWaiting(run, sql`subject > ${after} AND subject <= (${last})`));
 }
 
-export const subjectsOf = (titles: WaitingTitle[]): Subject[] =>
-  Object.entries(groupBy(titles, ({ subject }) => subject)).map(([id, same]) => ({
-    id,
-    verdicts: same.flatMap(({ facts }) => facts.verdicts),
-    marks: same.flatMap(({ facts }) => facts.marks),
-    items: same.flatMap(({ facts }) => facts.items),
-  }));
+export function subjectsOf(titles: WaitingTitle[]): Subject[] {
+  const subjects = new Map<string, Subject>();
+  for (const { subject: id, facts } of titles) {
+    const known = subjects.get(id);
+    subjects.set(id, {
+      id,
+      verdicts: known?.verdicts.concat(facts.verdicts) ?? facts.verdicts,
+      marks: known?.marks.concat(facts.marks) ?? facts.marks,
+      items: known?.items.concat(facts.items) ?? facts.items,
+    });
+  }
+  return [...subjects.values()];
+}
 
 export const makePlan = async (
   run: Run,

@@ -69,13 +69,13 @@ function planForWork(
   run: Run,
 ): PlannedPost[] {
   const posts = verdicts.map(({ body, ...verdict }) => ({
-    ...verdict,
     id: randomUUID(),
     workId,
     filled: [],
     service: run.service,
     says: { rating: verdict.rating, body },
     bodyHash: body && createHash('sha256').update(body).digest('base64'),
+    ...verdict,
   }));
   const pairs = pairWithPosts(posts, versions);
   const versionsOf = groupBy(versions, ({ postId }) => postId);
@@ -102,24 +102,24 @@ export async function planPosts(run: Run, all: Subject[]): Promise<PlannedPost[]
 export async function savePosts(run: Run, posts: PlannedPost[]): Promise<void> {
   if (!posts.length) return;
   const rows = posts.map((post) => ({
-    ...post,
-    spoiler: !!post.spoiler,
-    private: !!post.private,
+    spoiler: false,
+    private: false,
     visibility: visibilityOf(post, run),
     createdAt: timeOf(post.postedAt, run),
-    editedAt: post.editedAt && timeOf(post.editedAt, run),
+    changedAt: post.editedAt && timeOf(post.editedAt, run),
+    ...post,
   }));
   await run.db.run(sql`
     WITH planned AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS (
         id uuid, "workId" uuid, says json, rating real, "bodyHash" text, "consumedOn" date,
         spoiler boolean, private boolean, visibility text, filled text[],
-        "postedAt" timestamptz, "createdAt" timestamptz, "editedAt" timestamptz)),
+        "postedAt" timestamptz, "createdAt" timestamptz, "changedAt" timestamptz)),
     made AS (
       INSERT INTO posts AS p (id, author_id, work_id, rating, body, consumed_on, spoiler,
         visibility, import_id, created_at, edited_at)
       SELECT id, ${VIEWER}, "workId", (says->>'rating')::real, says->>'body', "consumedOn", spoiler,
-        visibility, ${run.id}, "createdAt", "editedAt"
+        visibility, ${run.id}, "createdAt", "changedAt"
       FROM planned WHERE filled = '{}'
       RETURNING id, ${lastChange(sql`p`)} AS stamp),
     completed AS (
