@@ -21,6 +21,10 @@ export const recommendationEndpoints = {
       users: z.array(SuggestedPerson),
     }),
   },
+  'GET /works/:id/related': {
+    summary: 'Works of any type that go with this one, and that you have not recorded.',
+    reply: z.object({ items: z.array(Work) }),
+  },
   'PUT /dismissals/:workId': { summary: '"Not for me": never recommend this work again.' },
   'DELETE /dismissals/:workId': { summary: 'Undo "Not for me".' },
 } as const satisfies EndpointTable;

@@ -78,6 +78,7 @@ export const REQUESTS: { [R in Route]: (things: Things) => Input<R> | Input<R>[]
   'GET /works/:id/archivers': (things) => [byId('work')(things), byId('otherWork')(things)],
   'GET /works/:id/lists': byId('work'),
   'GET /works/:id/own-lists': byId('work'),
+  'GET /works/:id/related': byId('work'),
   'GET /artists/:id': byId('artist'),
   'GET /artists/:id/works': byId('artist'),
   'GET /artists/:id/archivers': byId('artist'),

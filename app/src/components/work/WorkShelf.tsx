@@ -1,11 +1,11 @@
-import type { Recommendation } from '@taste-archive/contract';
+import type { Work } from '@taste-archive/contract';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { Cover } from '../cover/Cover';
-import { describeWork } from '../words';
+import { describeWork, dotted } from '../words';
 
 const WIDTH = 108;
 
@@ -18,20 +18,22 @@ export function WorkShelf({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function ShelvedWork({
-  work,
-  reason,
-  children,
-}: Recommendation & { children?: ReactNode }): ReactNode {
+interface Props {
+  work: Work;
+  reason?: string;
+  children?: ReactNode;
+}
+
+export function ShelvedWork({ work, reason, children }: Props): ReactNode {
   return (
     <View role="group" aria-label={work.title} style={styles.tile}>
       <Tappable href={`/works/${work.id}`} style={styles.link}>
-        <Text unseen>{`${work.title}, ${describeWork(work)}.`}</Text>
+        <Text unseen>{dotted(work.title, reason && describeWork(work))}</Text>
         <View style={styles.cover}>
           <Cover work={work} width={WIDTH} />
         </View>
         <Text variant="small" tone="muted" numberOfLines={3} style={styles.reason}>
-          {reason}
+          {reason ?? describeWork(work)}
         </Text>
       </Tappable>
       {children}

@@ -16,6 +16,7 @@ import { Screen } from '@/ui/Screen';
 import { Segments } from '@/ui/Segments';
 import { useParamChoice } from '@/ui/use-param-choice';
 import { openListSheet } from './list-sheet';
+import { RelatedWorks } from './RelatedWorks';
 import { WorkActions, WorkMenu } from './WorkActions';
 import { WorkFacts } from './WorkFacts';
 import { tintOf, WorkHero } from './WorkHero';
@@ -42,6 +43,7 @@ export function WorkScreen(): ReactNode {
     { enabled: tab.value === 'archivers' },
   );
   const lists = usePages('GET /works/:id/lists', { params }, { enabled: tab.value === 'lists' });
+  const related = useReply('GET /works/:id/related', { params }, { fleeting: true });
   const work = subjectOf<Work>(detail, params, 'releaseYear');
   if (!work)
     return (
@@ -98,7 +100,12 @@ export function WorkScreen(): ReactNode {
   );
   return (
     <Screen title={work.title} untitled tint={tintOf(work)} actions={<WorkMenu work={work} />}>
-      <PagedList {...content[tab.value]} header={header} headerQuery={detail} />
+      <PagedList
+        {...content[tab.value]}
+        header={header}
+        headerQuery={detail}
+        ending={<RelatedWorks related={related.data?.items ?? []} />}
+      />
     </Screen>
   );
 }

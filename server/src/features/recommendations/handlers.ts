@@ -14,10 +14,11 @@ import { readSuggestedPeople } from './people';
 import { readCatalogPopular, readPopular } from './popular';
 import { fillUp, readCards, ROW_LENGTH } from './row';
 import { scoreCandidates } from './score';
-import { readSignals } from './signals';
+import { readSignals, signalsOfWork } from './signals';
 import { pickVaried } from './variety';
 
 const SIGNALS_FOR_TASTE = 5;
+const RELATED_WORKS = 12;
 const TIME_LIMIT = 2 * SECOND;
 
 type ForYou = Reply<'GET /recommendations'>;
@@ -55,6 +56,17 @@ export const recommendationHandlers = (
       const works = await readCards(db, await readCatalogPopular(db, typesOf(type)));
       return { basis: 'popular', works, lists: [], users: [] };
     }
+  },
+
+  async 'GET /works/:id/related'({ params, db }) {
+    const signals = await signalsOfWork(db, params.id);
+    const candidates = await readCandidates(db, signals, WorkType.options);
+    const others = candidates.filter(({ id }) => id !== signals.works[0]?.id);
+    const cards = await readCards(
+      db,
+      pickVaried(scoreCandidates(signals, others), signals.trust).slice(0, RELATED_WORKS),
+    );
+    return { items: cards.map(({ work }) => work) };
   },
 
   async 'PUT /dismissals/:workId'({ params, db }) {

@@ -1,7 +1,8 @@
 import type { WorkType } from '@taste-archive/contract';
 import { sumBy } from 'es-toolkit';
+import { keptWorkId } from '../../cards/work';
 import type { Queries } from '../../db/queries';
-import { raw, sql } from '../../db/sql';
+import { raw, sql, type Sql } from '../../db/sql';
 import { VIEWER } from '../../db/visibility';
 import { traitColumns, type Traits } from './likeness';
 
@@ -49,6 +50,29 @@ const likes = sql`
   (SELECT target_id, created_at FROM archive_entries WHERE user_id = ${VIEWER} AND shelf = 'works'
    ORDER BY created_at DESC LIMIT ${LIKES_READ})`;
 
+const likedWork = (id: Sql): Sql => sql`(
+  SELECT ${traitColumns},
+    ARRAY(
+      SELECT (SELECT json_build_object('id', id, 'name', name, 'role', role) FROM artists WHERE id = artist_id)
+      FROM credits WHERE work_id = w.id AND position < ${LEADING_CREDITS} ORDER BY position
+    ) AS credits,
+    coalesce((SELECT members FROM work_neighbours WHERE work_id = w.id LIMIT 1), 0) AS members
+  FROM works w WHERE w.id = ${id} OFFSET 0)`;
+
+const trustIn = (works: LikedWork[]): number =>
+  sumBy(
+    works,
+    ({ weight, members }) => (weight * MOST_TRUST * members) / (members + MEMBERS_FOR_HALF_TRUST),
+  );
+
+/** The taste of someone who likes this one work alone. */
+export async function signalsOfWork(db: Queries, id: string): Promise<Signals> {
+  const work = await db.one<LikedWork>(
+    sql`SELECT *, 1 AS weight FROM ${likedWork(keptWorkId(id))} work`,
+  );
+  return { count: 1, works: [work], artists: [], genres: [], trust: trustIn([work]) };
+}
+
 /** What the viewer likes now, private records included. Likes of `type` count as the latest. */
 export async function readSignals(db: Queries, type: WorkType | undefined): Promise<Signals> {
   const signals = await db.one<Omit<Signals, 'trust'>>(sql`
@@ -62,14 +86,7 @@ export async function readSignals(db: Queries, type: WorkType | undefined): Prom
         FROM liked GROUP BY work_id) once)
     SELECT (SELECT count(*) FROM liked), favourite_genres AS genres,
       to_json(ARRAY(
-        SELECT work FROM ranked, LATERAL (
-          SELECT ${traitColumns},
-            ARRAY(
-              SELECT (SELECT json_build_object('id', id, 'name', name, 'role', role) FROM artists WHERE id = artist_id)
-              FROM credits WHERE work_id = w.id AND position < ${LEADING_CREDITS} ORDER BY position
-            ) AS credits,
-            coalesce((SELECT members FROM work_neighbours WHERE work_id = w.id LIMIT 1), 0) AS members
-          FROM works w WHERE w.id = work_id OFFSET 0) work
+        SELECT work FROM ranked, LATERAL ${likedWork(sql`ranked.work_id`)} work
         WHERE place <= ${LATEST_LIKES} OR place_in_type <= ${LATEST_OF_EACH_TYPE} ORDER BY place
       )) AS works,
       to_json(ARRAY(
@@ -86,9 +103,6 @@ export async function readSignals(db: Queries, type: WorkType | undefined): Prom
     ...signals,
     count: signals.count + signals.artists.length + signals.genres.length,
     works,
-    trust: sumBy(
-      works,
-      ({ weight, members }) => (weight * MOST_TRUST * members) / (members + MEMBERS_FOR_HALF_TRUST),
-    ),
+    trust: trustIn(works),
   };
 }
