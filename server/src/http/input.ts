@@ -54,7 +54,7 @@ async function readFile(
   if (part?.fieldname !== 'file') return noFile();
   const bytes = await part.toBuffer().catch(noFile);
   if (part.file.truncated) throw fileTooLarge(maxBytes);
-  return { name: part.filename, bytes };
+  return { name: part.filename || 'upload', bytes };
 }
 
 export async function readInput(

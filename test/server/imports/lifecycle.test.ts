@@ -117,6 +117,19 @@ test('Undo keeps what was edited, and the works that anyone still records', asyn
   expect(await counts(member)).toEqual([3, 2, 2]);
 });
 
+test('Undo goes through when a work that it added was marked "Not for me"', async () => {
+  const member = await importer(world);
+  const done = await member.bring(books('Dismissed'));
+  const [{ work }] = await member.posts();
+  await member.call('PUT /dismissals/:workId', { params: { workId: work.id } });
+  expect(await member.undo(done)).toMatchObject({ state: 'undone' });
+});
+
+test('a file needs no name', async () => {
+  const member = await importer(world);
+  expect(await member.preview(books('Nameless'), '')).toMatchObject({ state: 'ready' });
+});
+
 test('each step needs its state, and is safe to send again', async () => {
   const member = await importer(world);
   const uploaded = await member.upload(books());

@@ -22,6 +22,7 @@ const WORK_USES = sql`
   UNION ALL SELECT FROM archive_entries WHERE work_id = w.id
   UNION ALL SELECT FROM list_items WHERE work_id = w.id
   UNION ALL SELECT FROM item_receipts WHERE list_id IS NULL AND work_id = w.id
+  UNION ALL SELECT FROM dismissals WHERE work_id = w.id
   UNION ALL SELECT FROM works WHERE merged_into = w.id`;
 
 const ARTIST_USES = sql`
