@@ -2,7 +2,7 @@ import type { recordEndpoints } from '@taste-archive/contract';
 import { artistById } from '../../cards/artist';
 import { postById } from '../../cards/post';
 import { workById } from '../../cards/work';
-import { sql } from '../../db/sql';
+import { sql, type Sql } from '../../db/sql';
 import type { Handlers } from '../../http/handler';
 import { findMemberId } from '../lookups';
 import { dateMatches } from './filter';
@@ -20,18 +20,15 @@ export const recordHandlers: Handlers<typeof recordEndpoints> = {
 
   async 'GET /users/:handle/archive'({ params, query, db }) {
     const memberId = await findMemberId(db, params.handle);
-    // Reading all the member's ratings is worth it only when they decide what is on the page.
-    const byRating = query.rating || query.sort === 'highest' || query.sort === 'lowest';
+    const ratingOf = (workId: Sql): Sql =>
+      sql`(SELECT rating FROM ${latestRatings(memberId, sql`work_id = ${workId}`)} rated)`;
     const select = sql`
-      SELECT target_id AS id, target_id, created_at, rating, '' AS body, kind, seen_on, visibility
-      FROM archive_entries e
-      LEFT JOIN ${latestRatings(memberId, byRating ? sql`true` : sql`false`)} rated USING (work_id)
-      WHERE e.user_id = ${memberId} AND e.shelf = ${query.filter}`;
+      SELECT *, target_id AS id, ${ratingOf(sql`e.work_id`)} AS rating, '' AS body
+      FROM archive_entries e WHERE e.user_id = ${memberId} AND e.shelf = ${query.filter}`;
     const target =
       query.filter === 'artists'
         ? sql`'artist', ${artistById(sql`r.id`)}`
-        : sql`'work', ${workById(sql`r.id`)},
-          'rating', (SELECT rating FROM ${latestRatings(memberId, sql`work_id = r.id`)} rated)`;
+        : sql`'work', ${workById(sql`r.id`)}, 'rating', ${ratingOf(sql`r.id`)}`;
     const item = sql`json_build_object(
       'kind', r.kind, 'seenOn', r.seen_on, 'visibility', r.visibility, ${target})`;
     return readRecords(db, { select, item }, query);

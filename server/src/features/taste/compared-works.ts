@@ -4,7 +4,7 @@ import { readPage, type PageSource } from '../../db/paging';
 import type { Queries } from '../../db/queries';
 import { sql, type Sql } from '../../db/sql';
 import { VIEWER } from '../../db/visibility';
-import { publicRatings } from './match';
+import { ratingsBesideYours } from './match';
 
 const LOVE = sql`4`;
 const DISAGREEMENT = sql`2`;
@@ -18,16 +18,16 @@ const recordedWorks = sql`
 /** Each group lists its works by falling `strength`. */
 const GROUPS: Record<MatchGroup, { where: Sql; strength: string }> = {
   'both-love': {
-    where: sql`yours.rating >= ${LOVE} AND theirs.rating >= ${LOVE}`,
-    strength: 'yours.rating + theirs.rating',
+    where: sql`yours >= ${LOVE} AND theirs >= ${LOVE}`,
+    strength: 'yours + theirs',
   },
   disagree: {
-    where: sql`abs(yours.rating - theirs.rating) >= ${DISAGREEMENT}`,
-    strength: 'abs(yours.rating - theirs.rating)',
+    where: sql`abs(yours - theirs) >= ${DISAGREEMENT}`,
+    strength: 'abs(yours - theirs)',
   },
   'they-love': {
-    where: sql`theirs.rating >= ${LOVE} AND theirs.work_id NOT IN (${recordedWorks})`,
-    strength: 'theirs.rating',
+    where: sql`theirs >= ${LOVE} AND pairs.work_id NOT IN (${recordedWorks})`,
+    strength: 'theirs',
   },
 };
 
@@ -39,15 +39,14 @@ export const readComparedWorks = (
 ): Promise<Page<ComparedWork>> =>
   readPage(db, {
     item: sql`json_build_object(
-      'work', ${workById(sql`theirs.work_id`)}, 'yours', yours.rating, 'theirs', theirs.rating)`,
-    from: sql`${publicRatings(memberId)} theirs
-      LEFT JOIN ${publicRatings(VIEWER)} yours USING (work_id)`,
+      'work', ${workById(sql`pairs.work_id`)}, 'yours', yours, 'theirs', theirs)`,
+    from: sql`${ratingsBesideYours(memberId)} pairs`,
     where: GROUPS[group].where,
     order: {
       direction: 'DESC',
       keys: [
         [GROUPS[group].strength, 'real'],
-        ['theirs.work_id', 'uuid'],
+        ['pairs.work_id', 'uuid'],
       ],
     },
     ...page,

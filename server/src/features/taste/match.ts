@@ -4,8 +4,17 @@ import { VIEWER } from '../../db/visibility';
 import { latestRatings } from '../records/ratings';
 
 /** Even the viewer's own private ratings stay out, so that both members see the same match. */
-export const publicRatings = (memberId: Sql | string): Sql =>
-  latestRatings(memberId, sql`published`);
+const publicRatings = (memberId: Sql | string): Sql => latestRatings(memberId, sql`published`);
+
+/**
+ * `work_id, theirs, yours` for each work that a member has rated. The viewer's ratings are a map,
+ * since a join that is planned for two short histories takes seconds on two long ones.
+ */
+export const ratingsBesideYours = (memberId: Sql | string): Sql => sql`(
+  SELECT work_id, rating AS theirs, (
+    (SELECT jsonb_object_agg(work_id, rating) FROM ${publicRatings(VIEWER)} own) -> work_id::text
+  )::real AS yours
+  FROM ${publicRatings(memberId)} rated OFFSET 0)`;
 
 /**
  * `member_id, similarity, match` for each of an array of members: the cosine between their
@@ -20,13 +29,11 @@ export const tasteMatches = (memberIds: Sql): Sql => sql`(
     WHEN similarity >= 0.2 THEN 'mixed'
     WHEN similarity < 0.2 THEN 'apart' END) AS match
   FROM (
-    SELECT member_id, count(yours.rating) AS shared_count,
-      CASE WHEN count(yours.rating) >= ${SHARED_WORKS_FOR_MATCH} THEN coalesce(
-        sum(y * t) / nullif(sqrt(sum(y * y) * sum(t * t) FILTER (WHERE y IS NOT NULL)), 0),
-        bool_and(y = t)::integer)
+    SELECT member_id, count(y) AS shared_count,
+      CASE WHEN count(y) >= ${SHARED_WORKS_FOR_MATCH} THEN
+        coalesce(sum(y * t) / nullif(sqrt(sum(y * y) * sum(t * t)), 0), bool_and(y = t)::integer)
       END AS similarity
-    FROM unnest(${memberIds}) member_id
-    LEFT JOIN LATERAL ${publicRatings(sql`member_id`)} theirs ON true
-    LEFT JOIN ${publicRatings(VIEWER)} yours USING (work_id),
-    LATERAL (SELECT yours.rating - 3 AS y, theirs.rating - 3 AS t) centred
+    FROM unnest(${memberIds}) member_id LEFT JOIN LATERAL (
+      SELECT yours - 3 AS y, theirs - 3 AS t FROM ${ratingsBesideYours(sql`member_id`)} pairs
+      WHERE yours IS NOT NULL) centred ON true
     GROUP BY member_id) compared)`;

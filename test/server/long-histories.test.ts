@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { explain, traceStatements } from '../../bench/support/statements';
+import { sql } from '../../server/src/db/sql';
+import { openWorld } from './world';
+
+const RECORDS = 300;
+
+const { db, services, members, works } = await openWorld();
+const { pool } = services.db;
+const trace = traceStatements(pool);
+const [[viewer, { handle }]] = await Promise.all([members(2), works(RECORDS)]);
+
+async function expectNoRecordComparedWithEveryOther() {
+  for (const [route, query] of [
+    ['GET /users/:handle/match'],
+    ['GET /users/:handle/match/works', { group: 'disagree' }],
+    ['GET /users/:handle/archive', { sort: 'highest' }],
+  ]) {
+    for (const statement of await trace(() => viewer.call(route, { params: { handle }, query }))) {
+      const plan = await explain(pool, statement);
+      const wasted = Array.from(
+        plan.matchAll(/Removed by Join Filter: (\d+)/g),
+        ([, rows]) => +rows,
+      );
+      expect(Math.max(0, ...wasted), route).toBeLessThan(RECORDS);
+    }
+  }
+}
+
+test('long histories are compared in one pass, whatever the planner believes of them', async () => {
+  await db.run(sql`
+    WITH posted AS (
+      INSERT INTO posts (id, author_id, work_id, rating, created_at)
+      SELECT gen_random_uuid(), u.id, w.id, 4, now() FROM users u, works w RETURNING *)
+    INSERT INTO archive_entries (user_id, work_id, kind, created_at)
+    SELECT author_id, work_id, 'liked', created_at FROM posted`);
+  await expectNoRecordComparedWithEveryOther();
+
+  // Now the average member has a single post.
+  await db.run(sql`
+    WITH crowd AS (
+      INSERT INTO users (email, created_at) SELECT n, now() FROM generate_series(1, 2000) n RETURNING id)
+    INSERT INTO posts (id, author_id, work_id, rating, created_at)
+    SELECT id, id, (SELECT id FROM works LIMIT 1), 3, now() FROM crowd`);
+  await db.run(sql`ANALYZE`);
+  await expectNoRecordComparedWithEveryOther();
+});
