@@ -1,3 +1,4 @@
+import { learnFromRecords } from '../server/src/privileged/recommendations/job';
 import { createServer } from '../server/src/server';
 import { openMailbox } from './mailbox';
 import { createDatabase, databaseUrl, dropDatabase, listDatabases } from './postgres';
@@ -19,6 +20,7 @@ async function fillWithSamples(url: string, secret: string): Promise<void> {
     clock,
     bulkDb: services.bulkDb,
   });
+  await learnFromRecords(services.bulkDb, new Date());
   await Promise.all([server.close(), mailbox.close()]);
   await Promise.all([services.db.close(), services.bulkDb.close()]);
 }
