@@ -10,6 +10,7 @@ import { sql } from '../../db/sql';
 import { narrowToModerator } from '../../db/visibility';
 import type { Handlers } from '../../http/handler';
 import type { Services } from '../../services';
+import { waitForOtherLoads } from '../catalog/load';
 import { logAction, workInWords } from './log';
 import { MOVES } from './merge-moves';
 
@@ -47,6 +48,8 @@ async function holdRecords(tx: Queries, { duplicateId, keptId }: MergePair): Pro
   const holdLists = sql`
     SELECT FROM lists WHERE id IN (SELECT list_id FROM list_items WHERE work_id = ${duplicateId})
     ORDER BY id FOR NO KEY UPDATE`;
+  // Waiting for a load later, with the locks below held, would hold members up too.
+  await waitForOtherLoads(tx);
   // Members lock a list before a work, so the same order here avoids a deadlock.
   await tx.run(holdLists);
   // FOR UPDATE is the one lock that the follow_merge trigger waits for.
