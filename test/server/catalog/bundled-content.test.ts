@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { GENRES } from '@taste-archive/contract';
 import { groupBy, partition } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { readBundledCatalog } from '../../../server/src/privileged/catalog/bundled-lines';
+import { readBundledCatalog } from '../../../server/src/privileged/catalog/bundled';
 import { sameNameKey } from '../../../server/src/text/normalise';
 
 const lines = (await Readable.from(readBundledCatalog()).toArray()).map(({ line }) => line);

@@ -54,7 +54,6 @@ const SAME_AS_FIRST = {
   "a book's subtitle": [book('Salt: A Life at Sea'), book('Salt')],
   "a book's series": [book('Ember'), book('Ember (The Kiln, #2)', 2001)],
   'a first volume': [book('Kite, Vol. 01: Lift'), book('Kite')],
-  "a book's date of writing": [book('The Ferryman', 1600), book('Ferryman', 1623)],
   "an artist's name": [artist({ birthYear: 1950 }), artist({})],
   "an artist's birth year among namesakes": [
     artist({ birthYear: 1930 }),
@@ -65,6 +64,7 @@ const SAME_AS_FIRST = {
 };
 
 const NEW = {
+  'an author’s later book of the same title': [book('Poems', 1975), book('Poems', 1950)],
   'another type': [{}, { type: 'series' }],
   'a film two years on, even by the same director': [
     by('Ana Reis'),
@@ -151,4 +151,10 @@ test("a creator's other name counts, even from a later line of the same file", a
     artist({ name: 'Seo Mina', altNames: ['서미나'] }),
   ]);
   expect(await linesOfSameRecord('ko')).toEqual(['en', 'ko']);
+});
+
+test('matches a bundled book by its date of writing', async () => {
+  await world.load([{ id: 'printed', ...book('Ferryman', 1623) }], 'bundled');
+  await world.load([{ id: 'written', ...book('The Ferryman', 1600) }]);
+  expect(await linesOfSameRecord('written')).toEqual(['printed', 'written']);
 });

@@ -1,7 +1,7 @@
 import { namesOf } from '../../features/catalog/artist-records';
 import { keysOf } from '../../features/catalog/keys';
 import { titlesOf } from '../../features/catalog/work-records';
-import { readBundledCatalog } from '../../privileged/catalog/bundled-lines';
+import { readBundledCatalog } from '../../privileged/catalog/bundled';
 import type { CatalogLine } from '../../privileged/catalog/line';
 
 const identities = (line: CatalogLine): string[] =>

@@ -5,11 +5,16 @@ import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
 import { BUNDLED_CATALOG_DIR } from '../../paths';
 import { readCatalogFiles } from './file';
+import type { Entry } from './line';
 import { loadCatalog, waitForOtherLoads } from './load';
 
 export async function listBundledFiles(folder = BUNDLED_CATALOG_DIR): Promise<string[]> {
   const names = (await readdir(folder)).filter((name) => name.endsWith('.jsonl'));
   return names.sort().map((name) => join(folder, name));
+}
+
+export async function* readBundledCatalog(): AsyncGenerator<Entry> {
+  yield* readCatalogFiles(...(await listBundledFiles()));
 }
 
 /** Loads the folder's files as one catalog, if they have changed. Resolves to whether they had. */

@@ -17,7 +17,7 @@ export interface Stored {
   year: number | null;
   externalIds: ExternalIds;
 }
-export type StoredWork = Stored & Titled & { creators: string[] };
+export type StoredWork = Stored & Titled & { creators: string[]; onlyBundled: boolean };
 export type StoredArtist = Stored & { names: string[] };
 
 function yearDistance(year: number | null = null, other: number | null): number {
@@ -67,8 +67,10 @@ const isNamedAfter = (long: Titled, book: Titled): boolean =>
   !shortensTo(long, book);
 
 /** For two books by one author. */
-function isSameBook(one: Titled, other: Titled, year: number): boolean {
-  // Sources date a book by its writing, its first printing or its translation.
+function isSameBook(one: Titled, other: StoredWork, year: number): boolean {
+  // Sources date a classic by its writing, its first printing or its translation. Outside the
+  // bundled catalog, another year can mean another book, such as a second "Collected Poems".
+  if (year === YEAR.apart && !other.onlyBundled) return false;
   if (wholeTitleKey(one.title) === wholeTitleKey(other.title)) return true;
   // A year later, the same title with a subtitle is as likely to be a sequel.
   const maybeSequel = year !== YEAR.same && (hasSubtitle(one.title) || hasSubtitle(other.title));

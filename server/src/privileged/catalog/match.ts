@@ -10,7 +10,8 @@ const STORED: Record<Kind, Sql> = {
   work: sql`
     SELECT id, coalesce(merged_into, id) AS kept_id, json_build_object(
       'title', title, 'originalTitle', original_title, 'altTitles', alt_titles, 'year', release_year,
-      'creators', ${creatorNames}, 'externalIds', ${selectExternalIds('work', sql`w.id`)}) AS stored
+      'creators', ${creatorNames}, 'onlyBundled', source = 'bundled' AND operator_fields = '{}',
+      'externalIds', ${selectExternalIds('work', sql`w.id`)}) AS stored
     FROM works w`,
   artist: sql`
     SELECT id, id AS kept_id, json_build_object(
