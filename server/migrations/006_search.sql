@@ -4,6 +4,7 @@
 CREATE TABLE search_names (
   id uuid NOT NULL,
   popularity real NOT NULL,
+  -- From 0 to 20, so that an index gives the popular names with a given start first.
   band smallint GENERATED ALWAYS AS (ceil(popularity / 5)) STORED,
   is_main boolean NOT NULL,
   kind "char" NOT NULL,

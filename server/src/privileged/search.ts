@@ -5,6 +5,7 @@ import {
   type searchEndpoints,
   type Work,
 } from '@taste-archive/contract';
+import { uniqBy } from 'es-toolkit';
 import { SECOND } from '../clock';
 import { DatabaseFailure } from '../db/failure';
 import { createQueries, type Queries } from '../db/queries';
@@ -35,7 +36,7 @@ const plainly =
   async (db) => ({ items: await matchPlainly<Item>(db, source, q), nextCursor: null });
 
 const notedPage = (note: string, works: Work[]): Reply<'GET /search/works'> => ({
-  items: [...new Map(works.map((work) => [work.id, work])).values()].slice(0, PAGE_SIZE),
+  items: uniqBy(works, ({ id }) => id).slice(0, PAGE_SIZE),
   nextCursor: null,
   note,
 });
@@ -55,8 +56,10 @@ export function searchHandlers({ db, clock, log }: Services): Handlers<typeof se
         attempt(narrowTo(tx, call.viewer.id), tx),
       );
     } catch (error) {
+      // A database that cannot be reached would only make the member wait again.
+      const answered = error instanceof DatabaseFailure && error.code;
       // A fallback has one page, which would repeat what came before a cursor.
-      if (!(error instanceof DatabaseFailure) || !fallback || call.query.cursor) throw error;
+      if (!answered || !fallback || call.query.cursor) throw error;
       log.warn({ err: error }, 'A search fell back');
       return firstToAnswer(call, [fallback, ...later], FALLBACK_TIME_LIMIT);
     }

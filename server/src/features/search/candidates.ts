@@ -25,6 +25,7 @@ export async function readCandidates(
 ): Promise<{ candidates: Candidate[]; complete: boolean }> {
   const { kind, popularity = sql`n.popularity` } = source;
   const tiers = tierQueries(kind, wordGroups, source.terms);
+  // Bands and tiers are read from the most popular down, and only until the limit is met.
   const candidates = await db.all<Candidate & { way: string }>(sql`
     SELECT way, found.* FROM unnest(${WAYS}::text[]) way, LATERAL (
       SELECT n.id, n.is_main, n.name, n.shorthand, n.about, thing.popularity

@@ -44,7 +44,7 @@ const holds = (words: string[], typed: string, isLast: boolean): boolean =>
   words.some((word) => (isLast ? word.startsWith(typed) : word === typed)) ||
   (isUnspaced(typed) && words.join('').includes(typed));
 
-const names = (name: Name, typed: string, isLast: boolean): boolean =>
+const isInName = (name: Name, typed: string, isLast: boolean): boolean =>
   holds(name.words, typed, isLast) || holds(name.shorthand, typed, isLast);
 
 /** The query is the name, or its start. */
@@ -87,7 +87,7 @@ function matchWords(typed: string[], name: Name, mayLack: number): number {
   const missing = [];
   for (const [at, word] of typed.entries()) {
     const isLast = at === typed.length - 1;
-    if (names(name, word, isLast)) named += word.length;
+    if (isInName(name, word, isLast)) named += word.length;
     else if (holds(name.about, word, isLast)) facts.push(word);
     else if (!isFiller(word)) missing.push(word);
   }
@@ -111,7 +111,7 @@ const match = (typed: string[], name: Name, { loose }: Query): number =>
 
 /** The match once each word that the name lacks is read as one that it has. */
 function matchCorrected(query: Query, name: Name): number {
-  const has = (word: string): boolean => names(name, word, false) || name.about.includes(word);
+  const has = (word: string): boolean => isInName(name, word, false) || name.about.includes(word);
   let cost = 0;
   const reworded = query.words.map((word) => {
     if (has(word)) return word;
