@@ -55,7 +55,8 @@ export async function rank(
     await attempt(corrected, byWholeName);
     const [best] = matches;
     if (best && best !== bestAsTyped) await attempt(correctedTo(corrected, best), byWords);
-    if (bestPoints() < CONVINCING.againstWords) await attempt(corrected, byWords);
+    if (matches.length < limit && bestPoints() < CONVINCING.againstWords)
+      await attempt(corrected, byWords);
     if (mayLoosen && !matches.length)
       await attempt({ ...corrected, loose: true }, byStart, byWords);
   }
