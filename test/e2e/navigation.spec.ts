@@ -40,6 +40,31 @@ test('the feed pages, keeps its place behind a post, and goes to the top and ref
   await expect(app.text('Between pages')).toBeInViewport();
 });
 
+test('the tabs of a profile each page, and Settings keeps its place behind a page', async ({
+  app,
+  page,
+  world,
+}) => {
+  const [member, works] = await Promise.all([world.member(), world.works(22)]);
+  for (const work of works)
+    await Promise.all([member.archive(work), member.list([], { title: work.title })]);
+  await page.setViewportSize({ width: 390, height: 600 });
+  await app.openAs(member, '/profile');
+  for (const tab of ['Archive', 'List']) {
+    await app.tab(tab).click();
+    await app.link(new RegExp(works.at(-1).title)).waitFor();
+    await app.scrollTo(app.link(new RegExp(works[0].title)));
+    await app.goToTab('Profile');
+    await expect(app.link('Edit profile')).toBeInViewport({ ratio: 1 });
+  }
+
+  await app.link('Settings').click();
+  await app.link('Contact').click();
+  await expect(app.link('hello@example.test')).toBeVisible();
+  await app.back();
+  await expect(app.link('Contact')).toBeInViewport();
+});
+
 test('Back, Forward, other tabs and a reload all keep the query and the segment', async ({
   app,
   page,
@@ -69,7 +94,11 @@ test('Back, Forward, other tabs and a reload all keep the query and the segment'
   await expect(app.tab('Everyone')).toHaveAttribute('aria-selected', 'true');
   await app.goToTab('Search');
   await expectSearchAsLeft();
-  await page.reload();
+  await page.goBack();
+  await app.tab('Everyone').waitFor();
+  await page.goBack();
+  await expectSearchAsLeft();
+  await page.goto(`${page.url()}&q=twice`);
   await expectSearchAsLeft();
 });
 
@@ -80,10 +109,15 @@ test('a page shows its card at once, opens once on a double tap, and can be shar
   network,
   world,
 }) => {
-  const [member, work] = await Promise.all([world.member(), world.work()]);
-  await member.post(work);
+  const [member, work] = await Promise.all([
+    world.member(),
+    world.work({ description: 'A lighthouse keeper waits.' }),
+  ]);
+  await member.post(work, { body: 'On and on. '.repeat(100) });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.openAs(member, '/profile');
+
+  await expect(app.text(/^On and on/)).toHaveCSS('-webkit-line-clamp', '4');
 
   const release = await network.hold('GET /works/:id');
   // Both taps land before the page has covered the link, as during a phone's transition.
@@ -91,6 +125,7 @@ test('a page shows its card at once, opens once on a double tap, and can be shar
   await expect(page).toHaveTitle(work.title);
   await expect(app.link('Write post')).toBeVisible();
   release();
+  await expect(app.text('A lighthouse keeper waits.')).toBeVisible();
 
   await app.button('Share').click();
   await expect(app.text('Link copied')).toBeVisible();
@@ -101,7 +136,7 @@ test('a page shows its card at once, opens once on a double tap, and can be shar
   await expect(app.link('Edit profile')).toBeVisible();
 });
 
-test('a sheet holds the focus, closes on Escape or a tap outside, and gives the focus back', async ({
+test('a sheet holds the focus, gives it back on Escape, outlasts a double tap, and closes on a tap outside', async ({
   app,
   page,
   world,
@@ -123,8 +158,8 @@ test('a sheet holds the focus, closes on Escape or a tap outside, and gives the 
   await expect(app.sheet).toBeHidden();
   await expect(opener).toBeFocused();
 
-  await opener.tap();
-  await app.sheet.waitFor();
+  await opener.dblclick();
+  await app.button('Close', app.sheet).hover();
   await page.touchscreen.tap(26, 28);
   await expect(app.sheet).toBeHidden();
   await expect(app.heading('Post')).toBeVisible();

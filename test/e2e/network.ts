@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { locate, type Route } from '@taste-archive/contract';
 
-function matcher(route: Route, params) {
-  const { method, path } = locate(route, params);
+function matcher(route: Route) {
+  const { method, path } = locate(route);
   const pattern = new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}$`);
   return (request) => request.method() === method && pattern.test(new URL(request.url()).pathname);
 }

@@ -3,8 +3,8 @@ import { expect, test } from './fixtures';
 async function readerOfOnePost(world) {
   const [[reader, author], work] = await Promise.all([world.members(2), world.work()]);
   await reader.follow(author);
-  await author.post(work, { body: 'Loaded earlier' });
-  return { reader, author, work };
+  const post = await author.post(work, { body: 'Loaded earlier' });
+  return { reader, author, work, post };
 }
 
 test.describe('with its service worker', () => {
@@ -44,13 +44,13 @@ test.describe('with its service worker', () => {
   });
 });
 
-test('a 503 leaves saved data on screen, offers a retry, and rolls back what changed at once', async ({
+test('a 503 leaves saved data on screen, and a write that is refused leaves the screen true', async ({
   app,
   page,
   network,
   world,
 }) => {
-  const { reader, author, work } = await readerOfOnePost(world);
+  const { reader, author, work, post } = await readerOfOnePost(world);
   await app.openAs(reader);
   await expect.poll(app.stored).toContain('Loaded earlier');
   for (const route of ['GET /me', 'GET /feed']) await network.refuse(route);
@@ -78,4 +78,10 @@ test('a 503 leaves saved data on screen, offers a retry, and rolls back what cha
   await app.button('Retry').click();
   await expectRollback('DELETE /follows/:userId', /^Unfollow/, /^Follow/);
   await expect(app.link('1 follower')).toBeVisible();
+
+  await network.replyTo('GET /posts/:id', () => app.text('Loaded earlier').click());
+  await app.field('Comment').fill('Too late');
+  await author.call('DELETE /posts/:id', { params: post });
+  await app.button('Send').click();
+  await expect(app.text('This is not available')).toBeVisible();
 });

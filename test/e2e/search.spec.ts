@@ -38,6 +38,7 @@ test('results follow the typing with no flicker, ignore a late reply, and leave 
 
 test('Search pages through works, finds lists and users, and says when sources are missing', async ({
   app,
+  context,
   network,
   world,
 }) => {
@@ -63,6 +64,11 @@ test('Search pages through works, finds lists and users, and says when sources a
   await app.tab('Works').click();
   await app.searchBox.fill(`${word} part`);
   await expect(app.text('Some sources unavailable')).toBeVisible();
+
+  await context.setOffline(true);
+  await app.text('Offline').waitFor();
+  await app.searchBox.fill('something else');
+  await expect(app.text('Not saved on this device')).toBeVisible();
 });
 
 test('a missing work is added from Upload and from Search, after a look at close matches', async ({

@@ -7,6 +7,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { isOnline } from '@/device/online';
 import { queryClient, queryKey } from './cache';
 import { api } from './client';
 import { firstPage } from './saved-cache';
@@ -27,7 +28,8 @@ const read = api as (route: Route, input: unknown) => Promise<unknown>;
 const baseOptions = (route: Route, input: unknown, { enabled, steady, fleeting }: Options) => ({
   queryKey: queryKey(route, input),
   enabled,
-  ...(steady && { placeholderData: keepPreviousData }),
+  // Offline the next reply will not come, and the last would pass for it.
+  ...(steady && isOnline() && { placeholderData: keepPreviousData }),
   ...(fleeting && { gcTime: 60_000, meta: { fleeting } }),
 });
 

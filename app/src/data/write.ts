@@ -1,7 +1,7 @@
 import type { ApiError, Route } from '@taste-archive/contract';
 import { explainOffline, isOnline } from '@/device/online';
 import { showToast } from '@/device/toast';
-import { queryClient, refresh } from './cache';
+import { isGone, queryClient, refresh } from './cache';
 
 export type Outcome<Reply = unknown> = Promise<
   { ok: true; reply: Reply } | { ok: false; fields?: Record<string, string> }
@@ -95,6 +95,8 @@ export async function write<Reply>({
     if (retry && code === 'unavailable')
       showToast(retry.message, { label: 'Retry', onPress: retry.onPress });
     else if (!(inForm && fields)) showToast(message);
+    // It was deleted, hidden or blocked since it was loaded, so it must leave the screen too.
+    if (isGone(error as ApiError)) void refresh('everything');
     return { ok: false, fields };
   }
 }

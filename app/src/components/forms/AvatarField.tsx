@@ -20,24 +20,27 @@ interface Props {
   url: string | null;
   error?: string;
   onChange: (url: string | null) => void;
+  /** It is given whether the upload succeeds. */
+  onUploadStart: (done: Promise<boolean>) => void;
 }
 
-export function AvatarField({ name, url, error, onChange }: Props): ReactNode {
+export function AvatarField({ name, url, error, onChange, onUploadStart }: Props): ReactNode {
   const [problem, setProblem] = useState<keyof typeof PROBLEMS>();
   const [uploading, setUploading] = useState(false);
 
-  async function upload(file: PickedFile): Promise<void> {
+  async function upload(file: PickedFile): Promise<boolean> {
     setUploading(true);
-    const outcome = await uploadAvatar(file, () => upload(file));
+    const outcome = await uploadAvatar(file, () => onUploadStart(upload(file)));
     setUploading(false);
     if (outcome.ok) onChange(outcome.reply.url);
+    return outcome.ok;
   }
 
   async function choose(): Promise<void> {
     setProblem(undefined);
     const picked = await pickAvatar();
     if (typeof picked === 'string') setProblem(picked);
-    else await upload(picked);
+    else onUploadStart(upload(picked));
   }
 
   return (

@@ -1,5 +1,5 @@
 import { Onboarding, type Me } from '@taste-archive/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useController, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { saveProfile } from '@/data/writes/account';
@@ -9,21 +9,32 @@ import { AvatarField } from './AvatarField';
 import { useDraftForm, type DraftControls } from './draft-form';
 import { GenreField } from './GenreField';
 
-type ProfileForm = Form<z.infer<typeof Onboarding>> & DraftControls;
+type ProfileForm = Form<z.infer<typeof Onboarding>> &
+  DraftControls & { awaitPhoto: (uploaded: Promise<boolean>) => void };
 
-export const useProfileForm = (
+/** Saving waits for a photo that is on its way, and stops if that fails. */
+export function useProfileForm(
   { handle, displayName, bio, avatarUrl, favouriteGenres }: Me,
   onSent?: () => void,
-): ProfileForm =>
-  useDraftForm({
+): ProfileForm {
+  const [photo, setPhoto] = useState<Promise<boolean>>();
+  const form = useDraftForm({
     draftKey: 'profile',
     schema: Onboarding,
     initial: { handle: handle ?? '', displayName, bio, avatarUrl, favouriteGenres },
     send: saveProfile,
     onSent,
   });
+  return {
+    ...form,
+    awaitPhoto: (uploaded) => setPhoto(uploaded.finally(() => setPhoto(undefined))),
+    async submit() {
+      if (!photo || (await photo)) await form.submit();
+    },
+  };
+}
 
-function ProfileAvatar({ form: { control } }: { form: ProfileForm }): ReactNode {
+function ProfileAvatar({ form: { control, awaitPhoto } }: { form: ProfileForm }): ReactNode {
   const name = useWatch({ control, name: 'displayName' });
   const { field, fieldState } = useController({ control, name: 'avatarUrl' });
   return (
@@ -32,6 +43,7 @@ function ProfileAvatar({ form: { control } }: { form: ProfileForm }): ReactNode 
       url={field.value ?? null}
       error={fieldState.error?.message}
       onChange={field.onChange}
+      onUploadStart={awaitPhoto}
     />
   );
 }

@@ -29,7 +29,7 @@ const TabScene = ({ children }: { children: ReactNode }): ReactNode => (
 export function MainTabs(): ReactNode {
   return (
     <Tabs
-      backBehavior="history"
+      backBehavior="fullHistory"
       layout={({ children }) => <Gated>{children}</Gated>}
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}

@@ -1,14 +1,15 @@
 import type { Work } from '@taste-archive/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { WorkPicker } from '@/components/work/WorkPicker';
 import { WORK_ROWS, WorkRow } from '@/components/work/WorkRow';
 import { Screen } from '@/ui/Screen';
+import { useAddressQuery } from '@/ui/use-address-query';
 import { describeWithSource, MergePreview } from './MergePreview';
 
 /** Each pick adds to the address, so Back takes it back. */
 export function MergeScreen(): ReactNode {
-  const { duplicateId, keptId } = useLocalSearchParams<{ duplicateId?: string; keptId?: string }>();
+  const { duplicateId, keptId } = useAddressQuery();
   if (duplicateId && keptId)
     return (
       <Screen title="Merge works">

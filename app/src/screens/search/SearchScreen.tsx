@@ -1,5 +1,5 @@
 import { LIMITS } from '@taste-archive/contract';
-import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRecentSearches } from '@/data/recent-searches';
@@ -7,6 +7,7 @@ import { layout } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Scroller } from '@/ui/Scroller';
 import { SearchField } from '@/ui/SearchField';
+import { useAddressQuery } from '@/ui/use-address-query';
 import { useSettled } from '@/ui/use-settled';
 import { ForYou } from './ForYou';
 import { RecentSearches } from './RecentSearches';
@@ -15,7 +16,7 @@ import { SearchResults } from './SearchResults';
 const ADDRESS_PAUSE_MS = 600;
 
 export function SearchScreen(): ReactNode {
-  const params = useLocalSearchParams<{ q?: string }>();
+  const params = useAddressQuery();
   const navigation = useNavigation<{ setParams: (params: object) => void }>();
   const [text, setText] = useState(params.q ?? '');
   const q = useSettled(text.trim());

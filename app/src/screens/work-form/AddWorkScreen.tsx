@@ -1,20 +1,15 @@
 import { WorkType, type Work } from '@taste-archive/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { AfterAdding } from '@/components/work/MissingWork';
 import { discardDraft } from '@/data/drafts';
 import { addToList } from '@/data/writes/lists';
 import { addWork } from '@/data/writes/works';
+import { useAddressQuery } from '@/ui/use-address-query';
 import { CloseMatches } from './CloseMatches';
 import { WorkForm } from './WorkForm';
 
 export function AddWorkScreen(): ReactNode {
-  const {
-    title = '',
-    type,
-    then,
-    listId,
-  } = useLocalSearchParams<AfterAdding & { title?: string; type?: string }>();
+  const { title = '', type, then, listId } = useAddressQuery();
   const draftKey = `new-work/${title}`;
 
   async function goOnWith({ id }: Work): Promise<void> {

@@ -12,7 +12,10 @@ import { Text } from '../Text';
 import { themedStyles } from '../theme';
 import { Toasts } from '../Toasts';
 import { radius, space } from '../tokens';
+import { useSettled } from '../use-settled';
 import { closeSheet, sheetAtom } from './sheet';
+
+const DOUBLE_TAP_MS = 300;
 
 /** Shows the open sheet. It holds the toasts too, since nothing outside a modal can lie over it. */
 export function SheetHost(): ReactNode {
@@ -22,6 +25,8 @@ export function SheetHost(): ReactNode {
   const wide = useIsWide();
   const still = useReducedMotion();
   const pathname = usePathname();
+  // The second tap of a double tap must not close the sheet, nor answer its question.
+  const settled = useSettled(sheet?.title ?? '', DOUBLE_TAP_MS) === sheet?.title;
   const closeButton = useRef<View>(null);
   useEffect(closeSheet, [pathname]);
   useEffect(() => catchLostFocus(closeButton.current), [sheet]);
@@ -67,6 +72,7 @@ export function SheetHost(): ReactNode {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      {!settled && <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />}
       <Toasts position="top-center" />
     </Modal>
   );
