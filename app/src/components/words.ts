@@ -36,7 +36,9 @@ export const MATCH_LABELS: Record<NonNullable<TasteMatch['band']>, string> = {
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-export const formatNumber = (number: number): string => number.toLocaleString('en');
+const NUMBERS = new Intl.NumberFormat('en');
+
+export const formatNumber = (number: number): string => NUMBERS.format(number);
 
 export const counted = (count: number, one: string, many = `${one}s`): string =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;

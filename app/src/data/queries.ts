@@ -45,9 +45,23 @@ export function useReply<R extends ReadRoute>(
   });
 }
 
-export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]> & {
+/** A screen is drawn again when one of these changes, and not each time a page is asked for. */
+const WATCHED = [
+  'data',
+  'dataUpdatedAt',
+  'error',
+  'isPaused',
+  'hasNextPage',
+  'isFetchNextPageError',
+] as const;
+
+export type PagedQuery<Item> = Pick<
+  UseInfiniteQueryResult<Item[]>,
+  (typeof WATCHED)[number] | 'refetch' | 'fetchNextPage'
+> & {
   /** What the server had to say about these results. */
   note?: string;
+  loadMore: () => Promise<unknown>;
   refresh: () => Promise<unknown>;
 };
 
@@ -69,6 +83,7 @@ export function usePages<R extends ReadRoute>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: allItems,
+    notifyOnChangeProps: [...WATCHED],
     // A refetch reads every loaded page in turn, which is too much for a mere glance away.
     refetchOnWindowFocus: ({ state }) => (state.data?.pages.length ?? 0) <= 2,
   });
@@ -76,6 +91,13 @@ export function usePages<R extends ReadRoute>(
     ...query,
     note: queryClient.getQueryData<InfiniteData<{ note?: string }>>(queryKey(route, input))
       ?.pages[0]?.note,
+    async loadMore() {
+      const state = queryClient.getQueryState(queryKey(route, input));
+      // A refetch under way is left to finish, or its news would be lost.
+      if (state?.fetchStatus === 'fetching' && !state.fetchMeta?.fetchMore)
+        await query.refetch({ cancelRefetch: false });
+      return query.fetchNextPage({ cancelRefetch: false });
+    },
     /** Starts again from the first page, along with whatever else the screen shows about its subject. */
     refresh() {
       queryClient.setQueryData<InfiniteData<unknown>>(

@@ -1,8 +1,13 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
+import type {
+  DehydratedState,
+  InfiniteData,
+  Query,
+  QueryCacheNotifyEvent,
+} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import { storage } from '@/device/storage';
@@ -46,6 +51,18 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+const shouldDehydrateQuery = ({ state, meta }: Query): boolean =>
+  state.data !== undefined && !meta?.fleeting;
+
+/** A save holds up the screen, so scrolling and searching, which add nothing to it, cause none. */
+function outdatesSave(event: QueryCacheNotifyEvent): boolean {
+  if (event.query.meta?.fleeting) return false;
+  if (event.type !== 'updated') return event.type === 'removed';
+  const { action, query } = event;
+  if (action.type !== 'success') return action.type === 'setState';
+  return action.manual === true || !query.state.fetchMeta?.fetchMore;
+}
+
 const persister = createAsyncStoragePersister({ storage, key: 'cache', serialize });
 let stopSaving: (() => void) | undefined;
 
@@ -55,11 +72,9 @@ export async function openSavedCache(memberId: string): Promise<void> {
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => {});
   await refresh('everything');
   stopSaving?.();
-  stopSaving = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.fleeting,
-    },
+  stopSaving = queryClient.getQueryCache().subscribe((event) => {
+    if (outdatesSave(event))
+      void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
   });
 }
 

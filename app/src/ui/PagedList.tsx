@@ -10,53 +10,31 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { explainOffline, isOnline } from '@/device/online';
 import { PullToRefresh } from '@/device/PullToRefresh';
 import { Awaiting } from './Awaiting';
 import { Button } from './Button';
 import { layout } from './layout';
+import { isSameLine, keyOfLine, renderLine, toLines, type RowKind } from './list-lines';
 import type { SkeletonShape } from './Skeleton';
 import { useColors } from './theme';
 import { space } from './tokens';
 
-/** How the items of a list are told apart and drawn. */
-export interface RowKind<Item> {
-  shape: SkeletonShape;
-  columns?: number;
-  keyOf(item: Item): string;
-  render(item: Item, index: number): ReactNode;
-}
+export type { RowKind };
 
 export interface ListContent<Item = unknown> {
-  query: UseInfiniteQueryResult<Item[]> & { refresh: () => Promise<unknown> };
+  query: Pick<
+    UseInfiniteQueryResult<Item[]>,
+    'data' | 'error' | 'isPaused' | 'hasNextPage' | 'isFetchNextPageError'
+  > &
+    Record<'refetch' | 'refresh' | 'loadMore', () => Promise<unknown>>;
   rows: RowKind<Item>;
   empty: ReactElement;
 }
 
 /** Lets the segments of a screen, each with its own kind of item, share one list and header. */
 export const listContent = <Item,>(content: ListContent<Item>): ListContent => content;
-
-interface Line {
-  key: string;
-  content: ReactNode;
-}
-
-function toLines<Item>(items: Item[], rows: RowKind<Item>): Line[] {
-  const { columns = 1 } = rows;
-  return items.flatMap((item, index) => {
-    const key = rows.keyOf(item);
-    if (columns === 1) return { key, content: rows.render(item, index) };
-    if (index % columns) return [];
-    const cells = items
-      .slice(index, index + columns)
-      .map((cell, column) => <View key={column}>{rows.render(cell, index + column)}</View>);
-    return { key, content: <View style={styles.gridLine}>{cells}</View> };
-  });
-}
-
-const keyOfLine = (line: Line): string => line.key;
-const renderLine = ({ item }: { item: Line }): ReactNode => item.content;
 
 const USUAL_HEIGHTS: Record<SkeletonShape, number> = { card: 190, grid: 180, row: 82, round: 64 };
 
@@ -86,10 +64,11 @@ export function PagedList<Item>({
   topic,
   appended,
 }: Props<Item>): ReactNode {
-  const { isFetching, isFetchNextPageError, fetchNextPage } = query;
+  const { isFetchNextPageError, loadMore } = query;
   const awaited = [headerQuery, query].find((each) => each && !each.data);
   const data = awaited ? undefined : query.data;
   const hasNextPage = !awaited && query.hasNextPage;
+  const loadsByItself = hasNextPage && !isFetchNextPageError && !ending;
   const colors = useColors();
   const list = useRef<LegendListRef>(null);
   const [refreshing, setRefreshing] = useState(false);
@@ -112,26 +91,13 @@ export function PagedList<Item>({
   }));
   useScrollToTop(tabTarget);
 
-  async function loadMore(): Promise<void> {
-    if (!hasNextPage || isFetchNextPageError) return;
-    // A refetch under way is left to finish, or its news would be lost.
-    if (isFetching && !query.isFetchingNextPage) await query.refetch({ cancelRefetch: false });
-    await fetchNextPage({ cancelRefetch: false });
-  }
-
   const nextPage = {
     error: isFetchNextPageError ? query.error : null,
     isPaused: query.isPaused,
-    refetch: fetchNextPage,
+    refetch: loadMore,
   };
   const more = ending ? (
-    <Button
-      label="Show more"
-      kind="quiet"
-      needsNetwork
-      onPress={fetchNextPage}
-      style={layout.section}
-    />
+    <Button label="Show more" kind="quiet" needsNetwork onPress={loadMore} style={layout.section} />
   ) : (
     <Awaiting query={nextPage} shape={rows.shape} count={1} />
   );
@@ -147,6 +113,7 @@ export function PagedList<Item>({
         data={lines}
         keyExtractor={keyOfLine}
         renderItem={renderLine}
+        itemsAreEqual={isSameLine}
         recycleItems
         estimatedItemSize={USUAL_HEIGHTS[rows.shape]}
         ListHeaderComponent={header}
@@ -157,7 +124,7 @@ export function PagedList<Item>({
             {!awaited && ending}
           </>
         }
-        onEndReached={ending ? undefined : () => void loadMore()}
+        onEndReached={() => void (loadsByItself && loadMore())}
         onEndReachedThreshold={1}
         refreshing={refreshing}
         onRefresh={refresh}
@@ -169,13 +136,4 @@ export function PagedList<Item>({
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingBottom: space.l },
-  gridLine: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: space.m,
-    paddingHorizontal: space.l,
-    paddingBottom: space.m,
-  },
-});
+const styles = StyleSheet.create({ content: { paddingBottom: space.l } });

@@ -29,6 +29,8 @@ export function Text({
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
+      // In its box of one point, every letter would otherwise be laid out on a line of its own.
+      {...(unseen && { numberOfLines: 1 })}
       style={[
         styles[variant],
         tones[tone],

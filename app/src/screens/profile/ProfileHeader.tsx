@@ -1,5 +1,5 @@
 import type { Profile, Reply, User } from '@taste-archive/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HiddenBanner } from '@/components/HiddenBanner';
 import { UserAvatar } from '@/components/person/Avatar';
@@ -34,13 +34,18 @@ function Count({ count, noun, href }: { count: number; noun: string; href: strin
   );
 }
 
-export function ProfileHeader({ user, own, profile, match }: Props): ReactNode {
+export const ProfileHeader = memo(function ProfileHeader({
+  user,
+  own,
+  profile,
+  match,
+}: Props): ReactNode {
   const path = `/users/${user.handle}`;
   return (
     <View style={layout.gutter}>
       <View style={styles.identity}>
         <View style={[layout.row, styles.person]}>
-          <UserAvatar user={user} size={64} />{' '}
+          <UserAvatar user={user} size={64} />
           <View style={layout.shrink}>
             <Text aria-hidden variant="title">
               {user.displayName}
@@ -79,7 +84,7 @@ export function ProfileHeader({ user, own, profile, match }: Props): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   identity: {

@@ -72,7 +72,7 @@ export function ReorderList<Item>({
         keyExtractor={keyOf}
         renderItem={renderRow}
         getFixedItemSize={() => rowHeight}
-        recycleItems={false}
+        recycleItems
         // The gesture would end if its row were scrolled out of existence.
         alwaysRender={move && { indices: [move.from] }}
         ListHeaderComponent={

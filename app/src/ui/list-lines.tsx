@@ -1,0 +1,59 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SkeletonShape } from './Skeleton';
+import { space } from './tokens';
+
+/** How the items of a list are told apart and drawn. */
+export interface RowKind<Item> {
+  shape: SkeletonShape;
+  columns?: number;
+  keyOf(item: Item): string;
+  render(item: Item, index: number): ReactNode;
+}
+
+/** One item, or in a grid, those that stand side by side. */
+interface Line {
+  key: string;
+  rows: RowKind<unknown>;
+  start: number;
+  items: unknown[];
+}
+
+export function toLines<Item>(items: Item[], rows: RowKind<Item>): Line[] {
+  const { columns = 1 } = rows;
+  return items.flatMap((item, start) =>
+    start % columns
+      ? []
+      : { key: rows.keyOf(item), rows, start, items: items.slice(start, start + columns) },
+  );
+}
+
+export const keyOfLine = (line: Line): string => line.key;
+
+/** Spares the lines on screen when a page arrives, or when another line changes. */
+export const isSameLine = (one: Line, other: Line): boolean =>
+  one.rows === other.rows &&
+  one.start === other.start &&
+  one.items.length === other.items.length &&
+  one.items.every((item, column) => item === other.items[column]);
+
+export function renderLine({ item: { rows, start, items } }: { item: Line }): ReactNode {
+  if (!rows.columns) return rows.render(items[0], start);
+  return (
+    <View style={styles.gridLine}>
+      {items.map((item, column) => (
+        <Fragment key={column}>{rows.render(item, start + column)}</Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gridLine: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingBottom: space.m,
+  },
+});
