@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { decodeCursor, encodeCursor } from './cursor';
 import type { Queries } from './queries';
 import { join, raw, sql, type Sql } from './sql';
+import { TextPage } from './text-page';
 
 const KEY_TYPES = {
   uuid: Id,
@@ -65,25 +66,6 @@ export interface PageSource {
   size?: number;
 }
 
-const pageTexts = new WeakMap<object, string>();
-
-/** Most pages are sent on unread, so their items stay the text that PostgreSQL wrote. */
-function pageFromText<Item>(itemsText: string, nextCursor: string | null): Page<Item> {
-  let items: Item[] | undefined;
-  const page = Object.freeze({
-    get items() {
-      pageTexts.delete(page);
-      return (items ??= JSON.parse(itemsText) as Item[]);
-    },
-    nextCursor,
-  });
-  pageTexts.set(page, `{"items":${itemsText},"nextCursor":${JSON.stringify(nextCursor)}}`);
-  return page;
-}
-
-/** JSON.stringify, which costs nothing for a page that has not been read. */
-export const toJson = (reply: object): string => pageTexts.get(reply) ?? JSON.stringify(reply);
-
 export async function readPage<Item>(
   db: Queries,
   { item, from, where = sql`true`, order, cursor, size = PAGE_SIZE }: PageSource,
@@ -94,5 +76,5 @@ export async function readPage<Item>(
     ${orderBy(order)} ${size === PAGE_SIZE ? PAGE_LIMIT : sql`LIMIT ${size + 1}`}`);
   const last = rows.length > size ? rows[size - 1] : undefined;
   const items = rows.slice(0, size).map(({ item }) => item ?? 'null');
-  return pageFromText(`[${items.join()}]`, last ? encodeCursor(JSON.parse(last.position)) : null);
+  return new TextPage(`[${items.join()}]`, last ? encodeCursor(JSON.parse(last.position)) : null);
 }

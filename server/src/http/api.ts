@@ -11,7 +11,7 @@ import {
   type Endpoints,
 } from '@taste-archive/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { toJson } from '../db/paging';
+import { TextPage } from '../db/text-page';
 import { narrowTo } from '../db/visibility';
 import { authenticate } from '../privileged/sign-in/sessions';
 import type { Services } from '../services';
@@ -30,7 +30,7 @@ function authorize(viewer: Viewer, access: Access): void {
 function send(reply: FastifyReply, endpoint: Endpoint, answer: unknown): FastifyReply {
   reply.header('cache-control', 'no-store');
   if (endpoint.reply)
-    return reply.type('application/json; charset=utf-8').send(toJson(answer as object));
+    return reply.type('application/json; charset=utf-8').send(TextPage.stringify(answer));
   if (!endpoint.download) return reply.code(204).send();
   const { filename, content } = answer as Download;
   return reply
