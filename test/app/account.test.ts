@@ -23,7 +23,7 @@ test('signing in offers a retry while the server is down, then keeps the token i
     expiresAt: '2099-01-01T00:00:00Z',
     me,
   };
-  await tap('text', 'Retry');
+  await tap('button', 'Retry');
   await type('Code', '1234 5678');
   await tap('button', 'Sign in');
 

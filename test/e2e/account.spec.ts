@@ -34,7 +34,7 @@ test('Edit profile shrinks a photo to 512 px, keeps the old one until it is uplo
   await expect(avatar).toHaveAttribute('src', world.url + oldUrl);
   mend();
   const finishUpload = await network.hold('POST /avatars');
-  await app.text('Retry').tap();
+  await app.button('Retry').tap();
   expect(
     await page.evaluate(async () => {
       const { width, height } = await createImageBitmap(window.uploaded);

@@ -46,7 +46,7 @@ test('a list is made, filled, given a note, has a work removed and brought back,
   await app.button('Note: The last scene', first).waitFor();
   await app.button('Remove', first).click();
   await expect(app.group(`1. ${two.title}`)).toBeVisible();
-  await app.text('Undo').click();
+  await app.button('Undo').click();
   await expect(app.button('Note: The last scene', first)).toBeVisible();
   const [list] = await member.readAll('GET /users/:handle/lists', { params: member });
   await expect

@@ -24,7 +24,7 @@ test('a reported post is hidden, shows its author a banner, and comes back on un
   await app.link('Moderation').click();
   await app.button('Dismiss', app.card(word)).click();
   await expect(app.card(word)).toBeHidden();
-  await app.text('Undo').click();
+  await app.button('Undo').click();
   await app.button('Hide', app.card(word)).click();
   await expect(app.card(word)).toBeHidden();
   expect(await statusForOthers()).toBe(404);

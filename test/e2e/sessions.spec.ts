@@ -24,7 +24,7 @@ test('a visitor with a link gets past an outage, a wrong code and Onboarding, an
   await app.field('E-mail address').press('Enter');
   await expect(app.text('Sign-in unavailable, try again')).toBeVisible();
   mend();
-  await app.text('Retry').click();
+  await app.button('Retry').click();
 
   await app.field('Code').fill('0000 0000');
   await app.button('Sign in').click();
@@ -119,6 +119,7 @@ test('two tabs share their drafts, and sign out and in together', async ({
   const otherTab = drive(otherPage, world);
   await otherPage.goto(`/works/${work.id}/compose`);
   await otherTab.field('Your words').fill('Typed in the other tab');
+  await expect.poll(app.stored).toContain('Typed in the other tab');
 
   await app.button('Sign out').click();
   await app.button('Sign out', app.sheet).click();

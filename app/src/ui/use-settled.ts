@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
-/** Follows typed text, skipping the keystrokes of a quick burst. */
-export function useSettled(text: string, pauseMs = 80): string {
-  const [settled, setSettled] = useState(text);
+/** Follows a value once it has stood still, which skips the keystrokes of a quick burst. */
+export function useSettled<Value>(value: Value, pauseMs = 80): Value {
+  const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), pauseMs);
+    const timer = setTimeout(() => setSettled(value), pauseMs);
     return () => clearTimeout(timer);
-  }, [text, pauseMs]);
+  }, [value, pauseMs]);
   return settled;
 }

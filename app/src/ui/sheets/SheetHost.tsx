@@ -26,7 +26,7 @@ export function SheetHost(): ReactNode {
   const still = useReducedMotion();
   const pathname = usePathname();
   // The second tap of a double tap must not close the sheet, nor answer its question.
-  const settled = useSettled(sheet?.title ?? '', DOUBLE_TAP_MS) === sheet?.title;
+  const settled = useSettled(sheet, DOUBLE_TAP_MS) === sheet;
   const closeButton = useRef<View>(null);
   useEffect(closeSheet, [pathname]);
   useEffect(() => catchLostFocus(closeButton.current), [sheet]);
