@@ -55,3 +55,16 @@ test.each([
     expect(mostOfOne(({ reason }) => reason)).toBeLessThanOrEqual(4);
   },
 );
+
+test.each([
+  ['jazz', 'Kind of Blue', 'Whiplash'],
+  ['rock', 'Abbey Road', 'Daisy Jones & the Six'],
+  ['hip hop', 'Illmatic', 'Atlanta'],
+])('with no community, a %s album leads to a story about that music', async (_, album, story) => {
+  const params = await world.db.one(
+    sql`SELECT id FROM works WHERE type = 'music' AND title = ${album}`,
+  );
+  const member = await world.member();
+  const { items } = await member.call('GET /works/:id/related', { params });
+  expect(items.map(({ title }) => title)).toContain(story);
+});

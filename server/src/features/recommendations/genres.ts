@@ -1,3 +1,5 @@
+import { GENRE_GROUPS } from '@taste-archive/contract';
+
 /** Half of all films are dramas, while animation or horror decides whether one watches at all. */
 const TELLING = new Map([
   ['drama', 0.6],
@@ -30,6 +32,12 @@ const KINSHIP = 0.4;
 const NEXT_GENRE = 0.85;
 
 export const isBroad = (genre: string): boolean => (TELLING.get(genre) ?? 1) < 0.8;
+
+export const MUSIC_GENRES = new Set(
+  GENRE_GROUPS.flatMap(({ genres }) =>
+    genres.includes('rock') || genres.includes('jazz') ? genres : [],
+  ),
+);
 
 /** Weights by genre, of length 1. */
 export type GenreVector = Map<string, number>;

@@ -1,5 +1,6 @@
 import type { WorkType } from '@taste-archive/contract';
 import { sql } from '../../db/sql';
+import { MUSIC_GENRES } from './genres';
 
 /** The values of title_script() in the database. */
 export const SCRIPTS = ['hangul', 'han', 'translated', 'plain'] as const;
@@ -51,10 +52,21 @@ function sameOrigin(one: Traits, other: Traits): number {
 const closeness = (gap: number, halfway: number, floor: number): number =>
   floor + (1 - floor) / (1 + (gap / halfway) ** 2);
 
+function sameTimeAndMedium(one: Traits, other: Traits): number {
+  const time = closeness(
+    one.year === null || other.year === null ? 20 : one.year - other.year,
+    20,
+    0.5,
+  );
+  if ((one.type === 'music') === (other.type === 'music')) return time;
+  // A story about a kind of music is often told decades after its albums.
+  if (one.genres.some((genre) => MUSIC_GENRES.has(genre) && other.genres.includes(genre))) return 1;
+  // An album is not political or experimental in the way that a story is.
+  return time / 2;
+}
+
 /** 1 for works of one place and time, unless `other` is the better known. Genres cannot tell this. */
 export const sameScene = (one: Traits, other: Traits): number =>
   sameOrigin(one, other) *
-  // An album is not political or experimental in the way that a story is.
-  ((one.type === 'music') === (other.type === 'music') ? 1 : 0.5) *
-  closeness(one.year === null || other.year === null ? 20 : one.year - other.year, 20, 0.5) *
+  sameTimeAndMedium(one, other) *
   closeness(Math.max(0, other.popularity - one.popularity), 20, 0.5);
