@@ -54,6 +54,19 @@ describe('what members record together', () => {
     expect(await offeredIds(reader)).not.toContain(flop.id);
   });
 
+  test('puts a work they liked before a closer one that they found fair', async () => {
+    const [liked, fair, loved] = await world.works(3);
+    for (const member of await membersWhoPosted(2, [liked])) {
+      world.clock.advance(DAY);
+      await member.post(fair, { rating: 3.5 });
+      world.clock.advance(DAY);
+      await member.post(loved);
+    }
+    const reader = await fanOf(liked);
+    await world.runJob('recommendations');
+    expect((await offeredIds(reader)).slice(0, 2)).toEqual(ids([loved, fair]));
+  });
+
   test.each(WITHDRAWALS)('leaves out records that are %s', async (_, withdraw) => {
     const [liked, next] = await world.works(2);
     const [author] = await membersWhoPosted(2, [liked, next]);

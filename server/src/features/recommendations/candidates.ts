@@ -11,6 +11,8 @@ const MOST_LIKED_WORKS = raw('10');
 const WORKS_OF_AN_ARTIST = raw('4');
 /** How far to look for works that are new to the viewer. */
 const DEPTH = { credits: raw('50'), shelf: raw('200') };
+/** The exponent of a power mean. Under 1, fair ties to several likes beat a strong tie to one. */
+const AGREEMENT = raw('0.7::float');
 
 export interface Candidate extends Traits {
   creator: string | null;
@@ -25,9 +27,9 @@ export interface Candidate extends Traits {
 }
 
 const nearby = ({ works }: Signals, types: WorkType[]): Sql => sql`
-  SELECT id, sum(weight) AS nearby, (max(ARRAY[weight, place - 1]))[2] AS nearest
+  SELECT id, sum(weight) ^ (1 / ${AGREEMENT}) AS nearby, (max(ARRAY[weight, place - 1]))[2] AS nearest
   FROM (
-    SELECT unnest(neighbour_ids) AS id, unnest(weights) * liked.weight AS weight, place
+    SELECT unnest(neighbour_ids) AS id, unnest(weights) ^ ${AGREEMENT} * liked.weight AS weight, place
     FROM unnest(${works.map(({ id }) => id)}::uuid[], ${works.map(({ weight }) => weight)}::real[])
       WITH ORDINALITY liked (id, weight, place),
     LATERAL (SELECT * FROM work_neighbours WHERE work_id = liked.id OFFSET 0) n

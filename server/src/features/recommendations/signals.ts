@@ -12,7 +12,8 @@ const LATEST_LIKES = raw('20');
 const LATEST_OF_EACH_TYPE = raw('3');
 const LATEST_ARTISTS = raw('6');
 const LEADING_CREDITS = raw('4');
-const RECENCY_EXPONENT = -0.75;
+/** A like with this many after it weighs a quarter of the latest. */
+const LIKES_TO_FADE = 6;
 const MOST_TRUST = 0.9;
 /** With this many members behind each liked work, the community gets half of the most trust. */
 const MEMBERS_FOR_HALF_TRUST = 8;
@@ -96,7 +97,7 @@ export async function readSignals(db: Queries, type: WorkType | undefined): Prom
       )) AS artists
     FROM users WHERE id = ${VIEWER}`);
 
-  const recency = (index: number): number => (index + 1) ** RECENCY_EXPONENT;
+  const recency = (index: number): number => 1 / (LIKES_TO_FADE + index) ** 2;
   const total = signals.works.reduce((sum, _, index) => sum + recency(index), 0);
   const works = signals.works.map((work, index) => ({ ...work, weight: recency(index) / total }));
   return {

@@ -3,7 +3,9 @@ import { raw, sql, type Sql } from '../../db/sql';
 /** Two works are a pair when one member recorded them within this many records of each other. */
 const REACH = raw('30');
 /** What came before a work says less than what came after it. */
-const BACKWARDS = raw('0.25');
+const BACKWARDS = raw('0.1');
+/** What a work rated 3 or 3.5 gets of a pair's weight. */
+const LUKEWARM = raw('0.5');
 /** One member's history alone never shows through in another's row. */
 export const FEWEST_MEMBERS = raw('2');
 /** A work's latest records tell enough, which bounds the cost of a much-recorded one. */
@@ -14,16 +16,17 @@ const KEPT_OF_EACH_TYPE = raw('15');
 /** `target, closeness` for the work `source`. */
 const pairs = sql`
   SELECT target, sum(
-    (1 - (abs(distance) - 1) / ${REACH}::float) * CASE WHEN distance > 0 THEN 1 ELSE ${BACKWARDS}::float END
+    warmth * (1 - (abs(distance) - 1) / ${REACH}::float)
+      * CASE WHEN distance > 0 THEN 1 ELSE ${BACKWARDS}::float END
   ) AS closeness
   FROM (
-    SELECT unnest(around) AS target,
+    SELECT unnest(around) AS target, unnest(warmths) AS warmth,
       generate_series(first - place, first - place + cardinality(around) - 1) AS distance
     FROM unnest(source.sampled_members, source.sampled_places) sampled (member_id, place),
       greatest(1, place - ${REACH}) first,
       LATERAL (
-        SELECT targets[first : place + ${REACH}] AS around FROM histories
-        WHERE member_id = sampled.member_id OFFSET 0) history
+        SELECT targets[first : place + ${REACH}] AS around, warmths[first : place + ${REACH}]
+        FROM histories WHERE member_id = sampled.member_id OFFSET 0) history
   ) near
   WHERE distance <> 0 AND target IS NOT NULL GROUP BY target HAVING count(*) >= ${FEWEST_MEMBERS}`;
 
@@ -57,7 +60,8 @@ export const REBUILD_NEIGHBOURS: Sql[] = [
   // A work that the member disliked keeps its place in their history, but nothing leads to it.
   sql`
     CREATE TEMPORARY TABLE histories ON COMMIT DROP AS
-    SELECT member_id, array_agg(CASE WHEN rating < 3 THEN NULL ELSE number END ORDER BY place) AS targets
+    SELECT member_id, array_agg(CASE WHEN rating < 3 THEN NULL ELSE number END ORDER BY place) AS targets,
+      array_agg(CASE WHEN rating < 4 THEN ${LUKEWARM}::real ELSE 1 END ORDER BY place) AS warmths
     FROM public_records LEFT JOIN recorded_works ON id = work_id GROUP BY member_id`,
   sql`CREATE UNIQUE INDEX ON histories (member_id)`,
   sql`
