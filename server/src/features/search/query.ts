@@ -32,8 +32,9 @@ const LOOSE_LETTERS = 3;
 
 const YEAR = /^\d{4}$/;
 
-const mayBeHalfTyped = (word: string): boolean =>
-  word.length >= SHORTEST_WORD_START && !YEAR.test(word);
+/** Beside other words a start must be longer, since a loose search can still go by those. */
+const mayBeHalfTyped = (word: string, isAlone: boolean): boolean =>
+  word.length >= SHORTEST_WORD_START + (isAlone ? 0 : 1) && !YEAR.test(word);
 
 export function parseQuery(text: string): Query {
   const words = wordsOf(text);
@@ -56,8 +57,10 @@ export const byStart = ({ key, loose }: Query): Lookup => ({
 });
 
 export function byWords({ words, corrections, loose }: Query): Lookup {
-  const wanted = longestWords(words, WORDS_LOOKED_UP).map((word): Wanted => {
-    const isOpen = isUnspaced(word) || (word === words.at(-1) && mayBeHalfTyped(word));
+  const telling = longestWords(words, WORDS_LOOKED_UP);
+  const wanted = telling.map((word): Wanted => {
+    const isOpen =
+      isUnspaced(word) || (word === words.at(-1) && mayBeHalfTyped(word, telling.length === 1));
     const start = isOpen ? word : undefined;
     const isCorrected = word.length >= SHORTEST_CORRECTED[loose ? 'loose' : 'strict'];
     const readings = formsOf(word).concat((isCorrected && corrections.get(word)) || []);

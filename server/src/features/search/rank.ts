@@ -54,9 +54,11 @@ export async function rank(
     const corrected = { ...typed, corrections: await readCorrections(db, typed.words) };
     await attempt(corrected, byWholeName);
     const [best] = matches;
-    if (best && best !== bestAsTyped) await attempt(correctedTo(corrected, best), byWords);
-    if (matches.length < limit && bestPoints() < CONVINCING.againstWords)
+    if (best && best !== bestAsTyped) {
+      await attempt(correctedTo(corrected, best), byWords);
+    } else if (matches.length < limit && bestPoints() < CONVINCING.againstWords) {
       await attempt(corrected, byWords);
+    }
     if (mayLoosen && !matches.length)
       await attempt({ ...corrected, loose: true }, byStart, byWords);
   }
