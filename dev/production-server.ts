@@ -2,10 +2,10 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
+import manifest from '../package.json' with { type: 'json' };
 
-const ENTRY = fileURLToPath(new URL('../server/dist/main.js', import.meta.url));
+const NODE_ARGUMENTS = manifest.scripts.start.replace('exec node ', '').split(' ');
 
 export interface ProductionServer {
   url: string;
@@ -24,7 +24,7 @@ export async function startProductionServer(
   /** A command that ends in Node, such as one that sets a limit first. */
   [program, ...args]: [string, ...string[]] = [process.execPath],
 ): Promise<ProductionServer> {
-  const child = spawn(program, [...args, ENTRY], {
+  const child = spawn(program, [...args, ...NODE_ARGUMENTS], {
     env: {
       MAIL_FROM: 'hello@example.test',
       PUBLIC_URL: 'https://example.test',
