@@ -172,6 +172,7 @@ test('it holds all that the member made, private or out of their sight, and noth
   const theirs = await other.post(film, { body: 'Not yours' });
   await member.comment(theirs, 'My comment');
   await member.like(theirs);
+  await member.call('PUT /dismissals/:workId', { params: { workId: book.id } });
   await other.block(member);
 
   const files = await unzip(await download(member));
@@ -182,6 +183,7 @@ test('it holds all that the member made, private or out of their sight, and noth
     likes: [{ postId: theirs.id }],
     following: [{ handle: friend.handle }],
     blocked: [],
+    notForMe: [{ id: book.id }],
   });
   expect(Object.values(files).join()).not.toContain('Not yours');
   expect(files['avatar.jpg']).toEqual(

@@ -102,6 +102,12 @@ export const contributionSections = (userId: string): Record<string, Section> =>
     'id',
     sql`'targetType', target_type, 'targetId', target_id, 'reason', reason`,
   ),
+  notForMe: {
+    item: work(sql`r.work_id`),
+    from: sql`dismissals r`,
+    where: sql`user_id = ${userId}`,
+    order: { direction: 'ASC', keys: [['r.work_id', 'uuid']] },
+  },
   addedWorks: {
     item: work(sql`r.id`),
     from: sql`works r`,
