@@ -40,7 +40,7 @@ export function ImportRowsScreen(): ReactNode {
     skipped: 'Skipped',
   });
   const outcome = group.value === 'skipped' ? undefined : group.value;
-  const canPick = useImport(id).data?.state === 'ready' && outcome === 'unsure';
+  const canPick = useImport(id).data?.state === 'ready';
   const titles = usePages(
     'GET /imports/:id/titles',
     { params, query: { outcome: outcome ?? 'unsure' } },
@@ -56,7 +56,11 @@ export function ImportRowsScreen(): ReactNode {
     shape: 'row',
     keyOf: (title) => title.id,
     render: (title) =>
-      canPick ? <UnsureTitle importId={id} title={title} /> : <SettledTitle title={title} />,
+      canPick && title.candidates.length > 0 ? (
+        <UnsureTitle importId={id} title={title} />
+      ) : (
+        <SettledTitle title={title} />
+      ),
   };
   return (
     <Screen title="In your file">

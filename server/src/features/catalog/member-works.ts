@@ -20,6 +20,8 @@ export interface WantedWork {
   title: string;
   year: number | null;
   creator?: string | null;
+  /** Works that the member was shown, and said that it is not. */
+  otherThan?: string[];
 }
 
 interface Existing {
@@ -88,14 +90,15 @@ export const findOrAddWorks = (
     const added: [WorkRecord, WantedWork][] = [];
     const ids = wanted.map((work) => {
       const creators = work.creator ? [work.creator] : [];
-      const candidates = existing.get(identityOf(work)) ?? [];
+      const namesakes = existing.get(identityOf(work)) ?? [];
+      const candidates = namesakes.filter(({ id }) => !work.otherThan?.includes(id));
       const found =
         candidates.find((candidate) => sharePerson(creators, candidate.creators)) ??
         candidates.find((candidate) => !creatorsDiffer(creators, candidate.creators));
       if (found) return found.id;
       const record = { ...newWork(work.type, work.title, 'member'), ...origin };
       added.push([record, work]);
-      candidates.push({ id: record.id, creators });
+      namesakes.push({ id: record.id, creators });
       return record.id;
     });
     if (!origin.imported) {

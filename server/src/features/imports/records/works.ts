@@ -1,41 +1,23 @@
-import { CREATOR_ROLES } from '@taste-archive/contract';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy, zip } from 'es-toolkit';
 import { sql } from '../../../db/sql';
-import { resolveCredits } from '../../catalog/credits';
 import { findOrAddWorks } from '../../catalog/member-works';
-import { newWork, saveWorks } from '../../catalog/work-records';
 import { keptIds } from '../match/candidates';
 import { fromOtherImport, type Run } from '../run';
 import type { WaitingTitle } from './plan';
 
 /** Resolves to a work for each subject. It is never a candidate that the member did not pick. */
-async function addWorks({ db, userId }: Run, all: WaitingTitle[]): Promise<Map<string, string>> {
+async function addWorks({ db, userId }: Run, all: WaitingTitle[]): Promise<[string, string][]> {
   const titles = uniqBy(all, ({ subject }) => subject);
-  const origin = { createdBy: userId, imported: true };
-  const wanted = titles.map(({ title }) => ({ creator: title.creators[0], ...title }));
-  const ids = await findOrAddWorks(db, wanted, origin);
-
-  const works = new Map<string, string>();
-  const namesakes = [];
-  for (const [index, { subject, candidates, title }] of titles.entries()) {
-    let id = ids[index];
-    if (!id || candidates.includes(id)) {
-      const work = { ...newWork(title.type, title.title, 'member'), year: title.year, ...origin };
-      const role = CREATOR_ROLES[title.type];
-      namesakes.push({
-        work,
-        credits: title.creators.slice(0, 1).map((artist) => ({ role, artist })),
-      });
-      id = work.id;
-    }
-    works.set(subject, id);
-  }
-  const credited = await resolveCredits(db, namesakes, 'member');
-  await saveWorks(
-    db,
-    credited.map(({ work, credits }) => ({ ...work, credits })),
+  const wanted = titles.map(({ title, candidates }) => ({
+    ...title,
+    creator: title.creators[0],
+    otherThan: candidates,
+  }));
+  const ids = await findOrAddWorks(db, wanted, { createdBy: userId, imported: true });
+  return zip(
+    titles.map(({ subject }) => subject),
+    ids,
   );
-  return works;
 }
 
 /** Another import may have settled the same unsure titles since this one's preview. */
