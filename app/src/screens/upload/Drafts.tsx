@@ -1,12 +1,11 @@
 import type { Work } from '@taste-archive/contract';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { subjectOf } from '@/data/cached-things';
 import { useDraftedWorkIds } from '@/data/drafts';
 import { useReply } from '@/data/queries';
 import { Chip } from '@/ui/Chip';
+import { ChipStrip } from '@/ui/ChipStrip';
 import { PenLineIcon } from '@/ui/icons';
-import { layout } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
 function Draft({ id }: { id: string }): ReactNode {
@@ -23,22 +22,13 @@ export function Drafts(): ReactNode {
   const workIds = useDraftedWorkIds();
   if (workIds.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label="Drafts"
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={[layout.tightRow, layout.gutter]}
-    >
+    <ChipStrip label="Drafts">
       <Text aria-hidden variant="small" tone="muted">
         Drafts
       </Text>
       {workIds.map((id) => (
         <Draft key={id} id={id} />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({ strip: { flexGrow: 0 } });
