@@ -6,7 +6,7 @@ import { serveApi } from './http/api';
 import { replyWithError } from './http/errors';
 import { guardLoad, SMALL_BODY_BYTES } from './http/load';
 import { secure } from './http/security';
-import { serveWebApp } from './http/web-app';
+import { refuseBadAddress, serveWebApp } from './http/web-app';
 import { serveAvatars } from './privileged/avatars/handlers';
 import type { Services } from './services';
 
@@ -33,7 +33,7 @@ export async function createServer(
     requestTimeout: 5 * MINUTE,
     connectionTimeout: 5 * MINUTE,
     return503OnClosing: false,
-    frameworkErrors: replyWithError,
+    frameworkErrors: refuseBadAddress,
   });
   server.setErrorHandler(replyWithError);
   secure(server, hosting.publicUrl);

@@ -171,7 +171,7 @@ test('an address that is unknown, or not for this member, says so and leads Home
   world,
 }) => {
   await app.openAs(await world.member(), '/moderation');
-  for (const address of ['/works/no-such-id', '/no/such/page']) {
+  for (const address of ['/works/no-such-id', '/users/%E0%A4%A', '/no/such/page']) {
     await expect(app.text('This is not available')).toBeVisible();
     await page.goto(address);
   }
