@@ -39,6 +39,14 @@ async function inspect(page, place) {
       .map((text) => text.textContent);
   });
   expect.soft(cutOff, `${place} at 320 wide`).toEqual([]);
+
+  // In development, each of these raises an error whose overlay covers the tabs.
+  const strayProps = await page.evaluate(() =>
+    [...document.querySelectorAll('div')]
+      .flatMap((div) => div.getAttributeNames())
+      .filter((name) => !/^(aria-|data-|(class|dir|id|role|style|tabindex)$)/.test(name)),
+  );
+  expect.soft(strayProps, `${place} passes a phone's props to the page`).toEqual([]);
 }
 
 const SHARES = 3;

@@ -11,6 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet } from 'react-native';
+import { TAPS_WITH_KEYBOARD_OPEN } from '@/device/keys';
 import { explainOffline, isOnline } from '@/device/online';
 import { PullToRefresh } from '@/device/PullToRefresh';
 import { Awaiting } from './Awaiting';
@@ -128,7 +129,7 @@ export function PagedList<Item>({
         onEndReachedThreshold={1}
         refreshing={refreshing}
         onRefresh={refresh}
-        keyboardShouldPersistTaps="handled"
+        {...TAPS_WITH_KEYBOARD_OPEN}
         style={layout.fill}
         contentContainerStyle={styles.content}
       />

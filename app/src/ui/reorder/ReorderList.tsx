@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { tick } from '@/device/haptics';
+import { TAPS_WITH_KEYBOARD_OPEN } from '@/device/keys';
 import { Icon } from '../Icon';
 import { GripVerticalIcon } from '../icons';
 import { layout } from '../layout';
@@ -80,7 +81,7 @@ export function ReorderList<Item>({
             {header}
           </View>
         }
-        keyboardShouldPersistTaps="handled"
+        {...TAPS_WITH_KEYBOARD_OPEN}
         style={layout.fill}
       />
       {lifted && (
