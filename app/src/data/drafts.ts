@@ -1,4 +1,4 @@
-import { keep, readKept, useAllKept, useKept } from './kept';
+import { keep, readKept, useAllKept, useIsKept } from './kept';
 
 const PREFIX = 'draft/';
 
@@ -15,7 +15,7 @@ export const saveDraft = (key: string, draft: Draft<unknown>): void => keep(PREF
 
 export const discardDraft = (key: string): void => keep(PREFIX + key, undefined);
 
-export const useHasDraft = (key: string): boolean => useKept(PREFIX + key) !== undefined;
+export const useHasDraft = (key: string): boolean => useIsKept(PREFIX + key);
 
 const keysAfter = (start: string, kept: Record<string, unknown>): string[] =>
   Object.keys(kept).flatMap((key) =>

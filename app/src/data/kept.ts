@@ -61,3 +61,7 @@ export const useAllKept = (): Record<string, unknown> => useAtomValue(keptAtom);
 
 export const useKept = (key: string): unknown =>
   useAtomValue(useMemo(() => atom((get) => get(keptAtom)[key]), [key]));
+
+/** Unlike `useKept`, it does not redraw a form at every key that changes its draft. */
+export const useIsKept = (key: string): boolean =>
+  useAtomValue(useMemo(() => atom((get) => get(keptAtom)[key] !== undefined), [key]));
