@@ -68,3 +68,9 @@ export async function signInByMail(
   const code = latestCode(mailbox, email);
   return visitor.call('POST /auth/session', { body: { requestId, code } });
 }
+
+export function fileForm(content: Uint8Array | string, name = 'upload'): FormData {
+  const form = new FormData();
+  form.set('file', new Blob([content]), name);
+  return form;
+}

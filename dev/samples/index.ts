@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { DAY, HOUR } from '../../server/src/clock';
 import { sql } from '../../server/src/db/sql';
+import { fileForm } from '../api-client';
 import { addressOf, gatherCommunity, nameOf, type Community, type Server } from './community';
 import { DUPLICATE_WORK } from './data';
 import { planHistory } from './history';
@@ -10,7 +12,7 @@ const MODERATOR = 'margins';
 
 /** The members most worth signing in as, each with a few words on why. */
 export const SAMPLE_ADDRESSES: Record<string, string> = {
-  [addressOf('film_owl')]: 'slow films, a rewatch and a private list',
+  [addressOf('film_owl')]: 'slow films, a private list and an import to try',
   [addressOf('side_b')]: 'albums, and an "Only me" post',
   [addressOf(MODERATOR)]: 'books, and a moderator with reports waiting',
 };
@@ -26,6 +28,12 @@ function planModeration({ at }: Timeline, { member, work }: Community): void {
       },
     }),
   );
+}
+
+/** It waits at its preview, for whoever signs in to apply and undo. */
+function planImport({ at }: Timeline, { member }: Community): void {
+  const body = fileForm(readFileSync(new URL('diary.csv', import.meta.url)), 'diary.csv');
+  at(0, () => member('film_owl').call('POST /imports', { body }));
 }
 
 /** Leaves only the last day's activity unread. */
@@ -47,7 +55,14 @@ export async function addSamples({
   const community = await gatherCommunity(server);
   await server.bulkDb.run(sql`UPDATE users SET role = 'moderator' WHERE handle = ${MODERATOR}`);
   const timeline = createTimeline();
-  for (const plan of [planHistory, planPosts, planLists, planCatchingUp, planModeration])
+  for (const plan of [
+    planHistory,
+    planPosts,
+    planLists,
+    planCatchingUp,
+    planModeration,
+    planImport,
+  ])
     plan(timeline, community);
   await timeline.play(clock);
 }

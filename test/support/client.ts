@@ -26,8 +26,4 @@ export function apiClient(serverUrl: string, headers: Record<string, string> = {
   return { attempt, call, readAll };
 }
 
-export function fileForm(bytes, name = 'upload') {
-  const form = new FormData();
-  form.set('file', new Blob([bytes]), name);
-  return form;
-}
+export { fileForm } from '../../dev/api-client';
