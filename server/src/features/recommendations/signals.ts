@@ -71,7 +71,8 @@ export async function signalsOfWork(db: Queries, id: string): Promise<Signals> {
   const work = await db.one<LikedWork>(
     sql`SELECT *, 1 AS weight FROM ${likedWork(keptWorkId(id))} work`,
   );
-  return { count: 1, works: [work], artists: [], genres: [], trust: trustIn([work]) };
+  // Related works should resemble it, so what members merely recorded near it counts for less.
+  return { count: 1, works: [work], artists: [], genres: [], trust: trustIn([work]) / 2 };
 }
 
 /** What the viewer likes now, private records included. Likes of `type` count as the latest. */
