@@ -34,4 +34,4 @@ export function pickFor<Option>(words: string, options: readonly Option[]): Opti
 export const paletteFor = (words: string): Palette => pickFor(words, PALETTES);
 
 export const coverSeed = ({ title, releaseYear }: CoverSubject): string =>
-  `${title} ${releaseYear}`;
+  `${title}: ${releaseYear}`;

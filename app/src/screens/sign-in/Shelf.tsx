@@ -7,10 +7,10 @@ import { space } from '@/ui/tokens';
 
 // The years only pick each cover's colours and motif.
 const KINDS: CoverSubject[] = [
-  { type: 'film', title: 'Films', releaseYear: 1940 },
-  { type: 'series', title: 'Series', releaseYear: 1939 },
-  { type: 'music', title: 'Music', releaseYear: 1906 },
-  { type: 'book', title: 'Books', releaseYear: 1917 },
+  { type: 'film', title: 'Films', releaseYear: 1912 },
+  { type: 'series', title: 'Series', releaseYear: 1990 },
+  { type: 'music', title: 'Music', releaseYear: 1908 },
+  { type: 'book', title: 'Books', releaseYear: 1920 },
 ];
 
 export function Shelf(): ReactNode {
