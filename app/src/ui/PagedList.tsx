@@ -76,9 +76,7 @@ export function PagedList<Item>({
   const lines = useMemo(() => toLines(data ?? [], rows), [data, rows]);
   const isAtTop = (): boolean => (list.current?.getState().scroll ?? 0) < 1;
 
-  useEffect(() => {
-    if (!isAtTop()) void list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [topic]);
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
   useEffect(() => void (appended && list.current?.scrollToEnd()), [appended]);
 
   function refresh(): void {
