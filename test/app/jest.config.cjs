@@ -15,5 +15,7 @@ module.exports = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/app/phone.ts'],
+  // A second worker would only transform the same modules again.
+  maxWorkers: 1,
   testTimeout: 240_000,
 };

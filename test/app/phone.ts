@@ -24,7 +24,13 @@ jest.mock('expo-secure-store', () => {
 });
 
 // Nothing is laid out here, and Legend List draws only what it has measured.
-jest.mock('@legendapp/list/react-native', () => ({ LegendList: require('react-native').FlatList }));
+jest.mock('@legendapp/list/react-native', () => ({
+  LegendList: class extends require('react-native').FlatList {
+    getState() {
+      return { scroll: 0 };
+    }
+  },
+}));
 
 require('expo-router/testing-library');
 require('react-native-reanimated').useReducedMotion = () => true;

@@ -82,7 +82,8 @@ export async function startWorld({ hosting = {}, rateLimits = {}, runJobs = fals
       server.server.closeAllConnections();
       await Promise.all([closed, jobs?.stop()]);
       await Promise.all([services.db.close(), db.close(), mailbox.close()]);
-      await Promise.all([database.drop(), rm(mediaDir, { recursive: true })]);
+      // Its database goes with all the others at the end of the run, since each drop forces a checkpoint.
+      await rm(mediaDir, { recursive: true });
     },
   };
 }

@@ -69,7 +69,7 @@ test('what is private, hidden or awaiting erasure changes no answer, not even a 
 test('a member changes no answer across a block, except the figures that are the same for everyone', () => {
   const personal = (answers) =>
     Object.entries(answers).filter(
-      ([request]) => !/^GET \/(works\/:id|recommendations|blocks) /.test(request),
+      ([request]) => !/^GET \/(works\/:id(\/related)?|recommendations|blocks) /.test(request),
     );
   expect(personal(withRival.blocker)).toEqual(personal(atFirst.blocker));
   expect(personal(withRival.blocked)).toEqual(personal(atFirst.blocked));
