@@ -23,9 +23,10 @@ export function SearchScreen(): ReactNode {
   const { remember } = useRecentSearches();
   const focused = useIsFocused();
 
-  // The address follows more slowly, since browsers limit how often it may change. Back
-  // can bring back an address that had not caught up.
-  const inAddress = useSettled(q, ADDRESS_PAUSE_MS) || undefined;
+  // While typing, the address follows more slowly, since browsers limit how often it may change.
+  const [typing, setTyping] = useState(false);
+  const paused = useSettled(q, ADDRESS_PAUSE_MS);
+  const inAddress = (typing ? paused : text.trim()) || undefined;
   useEffect(() => {
     if (focused && params.q !== inAddress) navigation.setParams({ q: inAddress });
   }, [navigation, focused, params.q, inAddress]);
@@ -43,6 +44,8 @@ export function SearchScreen(): ReactNode {
           label="Works, artists, lists, users"
           value={text}
           onChangeText={setText}
+          onFocus={() => setTyping(true)}
+          onBlur={() => setTyping(false)}
           onSubmitEditing={() => remember(text.trim())}
           maxLength={LIMITS.searchQuery}
         />
