@@ -17,8 +17,8 @@ const SKIPPED_ROWS: RowKind<SkippedRow> = {
   shape: 'row',
   keyOf: ({ file, line }) => `${file} ${line}`,
   render: ({ file, line, title, reason }) => (
-    <MediaRow title={title || 'No title'} detail={`${file}, line ${line}`}>
-      <Text>{reason}</Text>
+    <MediaRow title={title || reason} titleVariant="label" detail={`${file}, line ${line}`}>
+      {title !== '' && <Text>{reason}</Text>}
     </MediaRow>
   ),
 };
