@@ -47,14 +47,13 @@ runProgram(async () => {
   rmSync(RESULTS, { recursive: true, force: true });
   mkdirSync(RESULTS);
 
-  // The server's tests mostly wait, so the app is tested and built beside them.
+  const webBuild = run({ reject: true, stdio: 'pipe' })`npm run build --workspace app`;
+  const server = serverTests();
   const results = await Promise.all([
-    serverTests(),
-    run({ reject: true, stdout: 'ignore', stdio: undefined })`npm run build --workspace app`.then(
-      componentTests,
-    ),
+    server,
+    componentTests(),
+    Promise.all([webBuild, server]).then(browserTests),
   ]);
-  results.push(await browserTests());
 
   const total = (key) => results.reduce((sum, result) => sum + result[key], 0);
   console.log(`\n${total('passed')} passed, ${total('failed')} failed`);
