@@ -48,12 +48,7 @@ runProgram(async () => {
   mkdirSync(RESULTS);
 
   const webBuild = run({ reject: true, stdio: 'pipe' })`npm run build --workspace app`;
-  const server = serverTests();
-  const results = await Promise.all([
-    server,
-    componentTests(),
-    Promise.all([webBuild, server]).then(browserTests),
-  ]);
+  const results = await Promise.all([serverTests(), componentTests(), webBuild.then(browserTests)]);
 
   const total = (key) => results.reduce((sum, result) => sum + result[key], 0);
   console.log(`\n${total('passed')} passed, ${total('failed')} failed`);
