@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { DAY } from '../../../server/src/clock';
+import { DAY, MINUTE } from '../../../server/src/clock';
 import { sql } from '../../../server/src/db/sql';
 import { learnFromRecords } from '../../../server/src/privileged/recommendations/job';
 import { dismiss, forYou, offeredIds, reasonFor, UNUSED_GENRES } from './for-you';
@@ -67,6 +67,26 @@ describe('what members record together', () => {
     expect((await offeredIds(reader)).slice(0, 2)).toEqual(ids([loved, fair]));
   });
 
+  test('of two equally near works, prefers the one whose fans share a much earlier like', async () => {
+    const [latest, ...rest] = await world.works(5);
+    const camps = [rest.slice(0, 2), rest.slice(2)];
+    const between = await world.works(25);
+    const readers = [];
+    for (const [early, next] of camps) {
+      const fans = await membersWhoPosted(3, [latest]);
+      // Twelve records on, `early` is too far to lead back to `next` by itself.
+      for (const work of [next, ...between.slice(0, 12), early]) {
+        world.clock.advance(MINUTE);
+        const rating = between.includes(work) ? 1 : 5;
+        await Promise.all(fans.map((fan) => fan.post(work, { rating })));
+      }
+      readers.push(await fanOf(early, ...between, latest));
+    }
+    await world.runJob('recommendations');
+    for (const [camp, reader] of readers.entries())
+      expect((await offeredIds(reader))[0]).toBe(camps[camp][1].id);
+  });
+
   test.each(WITHDRAWALS)('leaves out records that are %s', async (_, withdraw) => {
     const [liked, next] = await world.works(2);
     const [author] = await membersWhoPosted(2, [liked, next]);
@@ -78,6 +98,7 @@ describe('what members record together', () => {
     await withdraw(author);
     await world.runJob('recommendations');
     expect(await offeredIds(reader)).not.toContain(next.id);
+    expect(await world.db.all(sql`SELECT FROM work_fans WHERE work_id = ${next.id}`)).toEqual([]);
   });
 
   test('holds up no reader, writer or merge while it is counted, and never offers a merged work', async () => {

@@ -1,12 +1,13 @@
 import type { WorkType } from '@taste-archive/contract';
 import type { Queries } from '../../db/queries';
 import { raw, sql, type Sql } from '../../db/sql';
+import { fansOf, type Fans } from './affinity';
 import { artistIdsFor, shelvesFor } from './leads';
 import { traitColumns, type Traits } from './likeness';
 import { firstNew } from './row';
 import type { Signals } from './signals';
 
-const NEARBY_WORKS = raw('30');
+const NEARBY_WORKS = raw('40');
 const MOST_LIKED_WORKS = raw('10');
 const WORKS_OF_AN_ARTIST = raw('4');
 /** How far to look for works that are new to the viewer. */
@@ -22,6 +23,8 @@ export interface Candidate extends Traits {
   nearest: number | null;
   /** Its likes, as a share of the most liked work's. */
   acclaim: number;
+  /** Null unless the community's records led to it. */
+  fans: Fans | null;
   /** Those of the artists that led to it. */
   credits: { id: string; role: string }[];
 }
@@ -77,7 +80,8 @@ export const readCandidates = (
       FROM ${firstNew(MOST_LIKED_WORKS, sql`SELECT id FROM most_liked ORDER BY acclaim DESC, id`)} m
       UNION ALL SELECT id, 0, NULL, artist_id, role FROM (${byArtists(signals, types)}) a
       UNION ALL SELECT id, 0, NULL, NULL, NULL FROM (${fromShelves(signals, types)}) s)
-    SELECT work.*, nearby, nearest, coalesce(acclaim, 0) AS acclaim, coalesce(credits, '[]') AS credits
+    SELECT work.*, nearby, nearest, coalesce(acclaim, 0) AS acclaim, coalesce(credits, '[]') AS credits,
+      CASE WHEN nearby > 0 OR acclaim > 0 THEN ${fansOf(sql`once.id`)} END AS fans
     FROM (
       SELECT id, max(nearby) AS nearby, max(nearest) AS nearest,
         json_agg(json_build_object('id', artist_id, 'role', role)) FILTER (WHERE role IS NOT NULL) AS credits

@@ -15,7 +15,7 @@ import type { LikedWork, Signals } from './signals';
 const LIKED_ARTIST = 0.7;
 const SHARED_CREDIT = 0.5;
 const FAVOURITE_GENRE = 0.4;
-const ACCLAIM = 0.03;
+const ACCLAIM = 0.05;
 
 /** One way in which a member's signals lead to a work. */
 export interface Link {

@@ -1,4 +1,5 @@
 import { maxBy, sumBy } from 'es-toolkit';
+import { affinities } from './affinity';
 import type { Candidate } from './candidates';
 import { cosine, genreVector } from './genres';
 import { sameScene } from './likeness';
@@ -8,6 +9,8 @@ import type { Signals } from './signals';
 const COMMUNITY = 1.5;
 /** A larger community gives larger sums. Past this one they are scaled back. */
 const STRONG_NEARBY = 0.2;
+/** What the community's links count for with no affinity, and how much more with the best. */
+const AFFINITY = { least: 0.65, gain: 0.85 };
 
 export interface Scored {
   work: Candidate;
@@ -20,6 +23,11 @@ export function scoreCandidates(signals: Signals, candidates: Candidate[]): Scor
   const { trust } = signals;
   const mostNearby = Math.max(STRONG_NEARBY, ...candidates.map(({ nearby }) => nearby));
   const likedVectors = signals.works.map((liked) => [liked, genreVector(liked.genres)] as const);
+  const known = candidates.filter(({ fans }) => fans);
+  const affinity = affinities(
+    signals.fans,
+    known.flatMap(({ fans }) => fans ?? []),
+  );
 
   return candidates.flatMap((work) => {
     const vector = genreVector(work.genres);
@@ -36,10 +44,11 @@ export function scoreCandidates(signals: Signals, candidates: Candidate[]): Scor
           : [];
       });
     const renown = 0.3 + (0.7 * work.popularity) / 100;
+    const taste = AFFINITY.least + AFFINITY.gain * (affinity[known.indexOf(work)] ?? 0);
     const links = [
       ...weigh(CATALOG_LINKERS, (1 - trust) * renown),
       // Among few members, two works can meet by chance, so there the catalog has to agree.
-      ...weigh(COMMUNITY_LINKERS, (COMMUNITY * trust * (trust ** 2 + fit)) / mostNearby),
+      ...weigh(COMMUNITY_LINKERS, (COMMUNITY * trust * (trust ** 2 + fit) * taste) / mostNearby),
     ];
     // A known name explains more than a likeness does.
     const link = maxBy(links, ({ kind, strength }) => (kind === 'artist' ? 2 : 1) * strength);

@@ -4,17 +4,20 @@ import { keptWorkId } from '../../cards/work';
 import type { Queries } from '../../db/queries';
 import { raw, sql, type Sql } from '../../db/sql';
 import { VIEWER } from '../../db/visibility';
+import { fansOf, type Fans } from './affinity';
 import { traitColumns, type Traits } from './likeness';
 
 const LIKES_READ = raw('100');
+/** The latest likes tell what a member is after now. More of them tell their taste. */
 const LATEST_LIKES = raw('20');
+const LIKES_FOR_TASTE = raw('60');
 /** So that a month of films does not make the row forget a member's music. */
 const LATEST_OF_EACH_TYPE = raw('3');
 const LATEST_ARTISTS = raw('6');
 const LEADING_CREDITS = raw('4');
 /** A like with this many after it weighs a quarter of the latest. */
 const LIKES_TO_FADE = 6;
-const MOST_TRUST = 0.9;
+const MOST_TRUST = 0.95;
 /** With this many members behind each liked work, the community gets half of the most trust. */
 const MEMBERS_FOR_HALF_TRUST = 8;
 
@@ -35,6 +38,8 @@ export interface Signals {
   /** Exact for a member with few. */
   count: number;
   works: LikedWork[];
+  /** Of these and of earlier liked works. */
+  fans: Fans[];
   artists: Named[];
   genres: string[];
   /** From 0 to 1: how far to go by the community's records, against the catalog's facts. */
@@ -72,7 +77,7 @@ export async function signalsOfWork(db: Queries, id: string): Promise<Signals> {
     sql`SELECT *, 1 AS weight FROM ${likedWork(keptWorkId(id))} work`,
   );
   // Related works should resemble it, so what members merely recorded near it counts for less.
-  return { count: 1, works: [work], artists: [], genres: [], trust: trustIn([work]) / 2 };
+  return { count: 1, works: [work], fans: [], artists: [], genres: [], trust: trustIn([work]) / 2 };
 }
 
 /** What the viewer likes now, private records included. Likes of `type` count as the latest. */
@@ -91,6 +96,9 @@ export async function readSignals(db: Queries, type: WorkType | undefined): Prom
         SELECT work FROM ranked, LATERAL ${likedWork(sql`ranked.work_id`)} work
         WHERE place <= ${LATEST_LIKES} OR place_in_type <= ${LATEST_OF_EACH_TYPE} ORDER BY place
       )) AS works,
+      to_json(array_remove(ARRAY(
+        SELECT ${fansOf(sql`ranked.work_id`)} FROM ranked WHERE place <= ${LIKES_FOR_TASTE}
+      ), NULL)) AS fans,
       to_json(ARRAY(
         SELECT (SELECT json_build_object('id', id, 'name', name) FROM artists WHERE id = target_id)
         FROM archive_entries WHERE user_id = ${VIEWER} AND shelf = 'artists'

@@ -3,6 +3,7 @@ import type { Queries } from '../../db/queries';
 import { raw, sql, type Sql } from '../../db/sql';
 import { QUIET_WEEK, recordsOfWeek } from '../../features/recommendations/popular';
 import type { Job } from '../../jobs/job';
+import { REBUILD_FANS } from './fans';
 import { FEWEST_MEMBERS, REBUILD_NEIGHBOURS } from './neighbours';
 
 const CHARTED_OF_EACH_TYPE = raw('100');
@@ -58,7 +59,12 @@ export const learnFromRecords = (bulkDb: Queries, now: Date): Promise<void> =>
   bulkDb.transaction(async (tx) => {
     await takeTurn(tx, 'recommendations');
     await tx.run(sql`SET LOCAL work_mem = '64MB'`);
-    for (const step of [...GATHER_RECORDS, ...REBUILD_NEIGHBOURS, ...rebuildCharts(now)])
+    for (const step of [
+      GATHER_RECORDS,
+      REBUILD_NEIGHBOURS,
+      REBUILD_FANS,
+      rebuildCharts(now),
+    ].flat())
       await tx.run(step);
   });
 

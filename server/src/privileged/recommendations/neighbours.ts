@@ -1,31 +1,35 @@
 import { raw, sql, type Sql } from '../../db/sql';
 
-/** Two works are a pair when one member recorded them within this many records of each other. */
-const REACH = raw('30');
+/** A work is paired with this many that a member recorded before it, and after it. */
+const REACH = { before: raw('10'), after: raw('50') };
+/** With this many records between them, two works count half as much as with none. */
+const HALF_AS_CLOSE = raw('6::float');
 /** What came before a work says less than what came after it. */
 const BACKWARDS = raw('0.1');
 /** What a work rated 3 or 3.5 gets of a pair's weight. */
-const LUKEWARM = raw('0.5');
+const LUKEWARM = raw('0.6');
+/** A much-recorded work lies near everything, so it is marked down by this. */
+const FAME = raw('(1 + t.members / 10::float) ^ 0.35::float');
 /** One member's history alone never shows through in another's row. */
 export const FEWEST_MEMBERS = raw('2');
 /** A work's latest records tell enough, which bounds the cost of a much-recorded one. */
 const SAMPLE = raw('300');
-const KEPT = raw('100');
+const KEPT = raw('200');
 const KEPT_OF_EACH_TYPE = raw('15');
 
 /** `target, closeness` for the work `source`. */
 const pairs = sql`
   SELECT target, sum(
-    warmth * (1 - (abs(distance) - 1) / ${REACH}::float)
+    warmth * ${HALF_AS_CLOSE} / (${HALF_AS_CLOSE} + abs(distance) - 1)
       * CASE WHEN distance > 0 THEN 1 ELSE ${BACKWARDS}::float END
   ) AS closeness
   FROM (
     SELECT unnest(around) AS target, unnest(warmths) AS warmth,
       generate_series(first - place, first - place + cardinality(around) - 1) AS distance
     FROM unnest(source.sampled_members, source.sampled_places) sampled (member_id, place),
-      greatest(1, place - ${REACH}) first,
+      greatest(1, place - ${REACH.before}) first,
       LATERAL (
-        SELECT targets[first : place + ${REACH}] AS around, warmths[first : place + ${REACH}]
+        SELECT targets[first : place + ${REACH.after}] AS around, warmths[first : place + ${REACH.after}]
         FROM histories WHERE member_id = sampled.member_id OFFSET 0) history
   ) near
   WHERE distance <> 0 AND target IS NOT NULL GROUP BY target HAVING count(*) >= ${FEWEST_MEMBERS}`;
@@ -38,7 +42,7 @@ const neighbours = sql`
     FROM (
       SELECT t.id, t.type, (
         closeness * source.members / cardinality(source.sampled_places)
-          / source.members ^ 0.5::float / t.members ^ 0.2::float)::real AS weight
+          / source.members ^ 0.5::float / ${FAME})::real AS weight
       FROM (${pairs}) pairs,
         LATERAL (SELECT id, type, members FROM recorded_works WHERE number = target OFFSET 0) t
     ) weighed) ranked
