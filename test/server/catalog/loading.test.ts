@@ -4,11 +4,13 @@ import { dirname, join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { execa } from 'execa';
 import { afterAll, expect, test } from 'vitest';
+import { createQueries } from '../../../server/src/db/queries';
 import { sql } from '../../../server/src/db/sql';
 import { BATCH_SIZE } from '../../../server/src/privileged/catalog/batches';
 import { loadBundledCatalog } from '../../../server/src/privileged/catalog/bundled';
 import { readCatalogFiles } from '../../../server/src/privileged/catalog/file';
 import { loadCatalog } from '../../../server/src/privileged/catalog/load';
+import { catalogOf } from '../../support/works';
 import { ids, openWorld } from '../world';
 
 const world = await openWorld();
@@ -86,6 +88,28 @@ test('a failure while one batch is written and the next is under way leaves noth
   });
   await expect(failure).rejects.toThrow('Interrupted');
   expect(await countWorks()).toBe(before);
+});
+
+test('no step of a load compares each line with every stored credit', async () => {
+  const artists = Array.from({ length: 300 }, (_, n) => ({ type: 'artist', name: `Player ${n}` }));
+  const cast = artists.map(({ name }) => ({ role: 'cast', artist: name }));
+  await world.load(artists);
+  await world.works(30, { credits: cast });
+  await world.db.run(sql`ANALYZE`);
+
+  const wasted = [];
+  await world.db.transaction((tx) => {
+    const explaining = createQueries(async (statement) => {
+      if (statement.text.startsWith('DECLARE')) {
+        const plan = JSON.stringify(await tx.all(sql`EXPLAIN ANALYZE ${statement}`));
+        wasted.push(0, ...(plan.match(/(?<=Removed by Join Filter: )\d+/g) ?? []));
+      }
+      return tx.execute(statement);
+    });
+    return catalogOf(explaining).load(artists);
+  });
+  expect(wasted).not.toEqual([]);
+  expect(Math.max(...wasted)).toBeLessThan(10 * artists.length);
 });
 
 test('members read, record and add works while a load holds all its locks', async () => {
