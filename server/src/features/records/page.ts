@@ -10,7 +10,6 @@ import {
 import type { Queries } from '../../db/queries';
 import { sql, type Sql } from '../../db/sql';
 import { when, workMatches } from './filter';
-import { isFoundBy } from './search';
 
 const newest = newestFirst('r.created_at', 'r.id');
 const byRank = (rank: string): Order => ({ ...newest, keys: [[rank, 'real'], ...newest.keys] });
@@ -26,15 +25,17 @@ const ORDERS: Record<NonNullable<RecordFilter['sort']>, Order> = {
 };
 
 interface Records {
-  /** Selects `id, target_id, created_at, rating, body`, and whatever `item` needs of `r`. */
+  /** Selects `id, target_id, created_at, rating`, and whatever `item` needs of `r`. */
   select: Sql;
   item: Sql;
+  /** A condition on `r`. */
+  isFoundBy: (text: string) => Sql;
 }
 
 /** A page of one member's posts or archive entries. */
 export function readRecords<Item>(
   db: Queries,
-  { select, item }: Records,
+  { select, item, isFoundBy }: Records,
   { cursor, sort = 'newest', q, rating, ...filter }: RecordFilter & { cursor?: string },
 ): Promise<Page<Item>> {
   const order = ORDERS[sort];
@@ -46,7 +47,7 @@ export function readRecords<Item>(
       FROM (SELECT *, ${RANKS} FROM (${select}) r) r
       WHERE ${when(rating, sql`r.rating = ${rating}`)} AND ${afterCursor(order, cursor)}
       ${orderBy(order)} OFFSET 0) r`,
-    where: sql`${workMatches(sql`r.target_id`, filter)} AND ${q ? isFoundBy(q) : sql`true`}`,
+    where: sql`${workMatches(filter)} AND ${q ? isFoundBy(q) : sql`true`}`,
     order,
   });
 }

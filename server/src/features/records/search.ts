@@ -2,9 +2,8 @@ import { sql, type Sql } from '../../db/sql';
 import { parseQuery } from '../search/query';
 import { tierQueries } from '../search/terms';
 import { isFiller } from '../search/words';
+import { targetIsAmong } from './among';
 
-const FEW_RECORDS = sql`300`;
-const FEW_NAMES = sql`2000`;
 const LAST_CHARACTER = '\u{10FFFF}';
 
 /** Of `search_names`: the name begins with `text`, or each word of `text` begins one of its terms. */
@@ -15,24 +14,18 @@ function nameMatches(text: string): Sql {
   return sql`(key BETWEEN ${key} AND ${key + LAST_CHARACTER} OR terms @@ ${terms || null}::tsquery)`;
 }
 
-/**
- * The first records are looked up one by one. Deep in a long history it is less work to ask for all
- * the names that match, unless they are many, and then the page soon fills anyway.
- */
-function targetIsNamed(text: string): Sql {
-  const matches = nameMatches(text);
-  const names = sql`(
-    WITH named AS MATERIALIZED (SELECT id FROM search_names WHERE ${matches}) TABLE named LIMIT ${FEW_NAMES})`;
-  return sql`CASE WHEN r.place > ${FEW_RECORDS} AND (SELECT count(*) FROM ${names} n) < ${FEW_NAMES}
-    THEN r.target_id IN ${names}
-    ELSE (SELECT bool_or(${matches}) FROM search_names WHERE id = r.target_id) END`;
-}
+/** Of a record `r`. */
+export const targetIsNamed = (text: string): Sql =>
+  targetIsAmong({ from: sql`search_names`, id: sql`id`, where: nameMatches(text), few: sql`2000` });
 
-function bodyHolds(text: string): Sql {
+function bodyHolds(text: string, authorId: string): Sql {
   // Lowering A to Z alone is many times quicker, and is enough unless the text has other capitals.
-  const body = /(?![a-z])\p{Cased}/iu.test(text) ? sql`r.body` : sql`r.body COLLATE "C"`;
-  return sql`strpos(lower(${body}), lower(${text})) > 0`;
+  const body = /(?![a-z])\p{Cased}/iu.test(text) ? sql`body` : sql`body COLLATE "C"`;
+  return sql`r.id IN (
+    SELECT id FROM posts
+    WHERE author_id = ${authorId} AND body IS NOT NULL AND strpos(lower(${body}), lower(${text})) > 0)`;
 }
 
-/** Of a record `r`, which has its `place` in the list. */
-export const isFoundBy = (text: string): Sql => sql`(${bodyHolds(text)} OR ${targetIsNamed(text)})`;
+/** Of a post `r`. */
+export const postIsFoundBy = (text: string, authorId: string): Sql =>
+  sql`(${bodyHolds(text, authorId)} OR ${targetIsNamed(text)})`;

@@ -1,0 +1,23 @@
+import { sql, type Sql } from '../../db/sql';
+
+const FEW_RECORDS = sql`200`;
+
+interface Rows {
+  from: Sql;
+  id: Sql;
+  where: Sql;
+  /** So many are quicker to read than a long history is to look up. */
+  few: Sql;
+}
+
+/**
+ * Whether the target of a record `r` has one of the rows. The first records are looked up one by
+ * one. Deep in a long history it is less work to read all the rows, unless they are many.
+ */
+export function targetIsAmong({ from, id, where, few }: Rows): Sql {
+  const ids = sql`(
+    WITH found AS MATERIALIZED (SELECT ${id} FROM ${from} WHERE ${where}) TABLE found LIMIT ${few})`;
+  return sql`CASE WHEN r.place > ${FEW_RECORDS} AND (SELECT count(*) < ${few} FROM ${ids} found)
+    THEN r.target_id IN ${ids}
+    ELSE (SELECT bool_or(${where}) FROM ${from} WHERE ${id} = r.target_id) END`;
+}
