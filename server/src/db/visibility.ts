@@ -44,7 +44,7 @@ const NARROWED_TABLES = `
       ${partedFrom('$1')} UNION ALL SELECT id FROM users WHERE concealed AND id <> $1 ORDER BY id)),
 
   users AS NOT MATERIALIZED (
-    SELECT id, handle, display_name, bio, avatar_url, hidden, created_at,
+    SELECT id, handle, display_name, bio, avatar_url, hidden, popularity, created_at,
       CASE WHEN id = $1 THEN favourite_genres END AS favourite_genres,
       -- Whichever is less work: counting those who are seen, or looking up those who are not.
       CASE WHEN follower_count < 10 * cardinality((TABLE unseen))

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { sql } from '../../../server/src/db/sql';
+import { indexLists, indexUsers } from '../../../server/src/features/search/indexing';
 import { ids, openWorld } from '../world';
 
 const world = await openWorld();
@@ -49,6 +51,31 @@ test('of two members with one name, the more followed comes first', async () => 
     await viewer.follow(followed);
     await viewer.call('DELETE /follows/:userId', { params: { userId: other.id } });
     expect(await found('users', 'namesake')).toEqual([followed.id, other.id]);
+  }
+});
+
+test('among more matches than a search ranks, the followed member and the full list still lead', async () => {
+  const crowd = await world.db.all(sql`
+    WITH crowd AS (
+      INSERT INTO users (email, handle, display_name, created_at)
+      SELECT n, 'crowd' || n, 'Quill ' || n, now() FROM generate_series(100, 200) n RETURNING *)
+    INSERT INTO lists (id, owner_id, title, visibility, created_at, updated_at)
+    SELECT gen_random_uuid(), id, display_name, 'public', now(), now() FROM crowd RETURNING id, owner_id`);
+  await indexLists(world.db, ids(crowd));
+  await indexUsers(
+    world.db,
+    crowd.map((list) => list.owner_id),
+  );
+  const followed = await world.member({ displayName: 'Quill Zed' });
+  for (const fan of await world.members(7)) await fan.follow(followed);
+  const full = await owner.list(await world.works(10), { title: 'Quill Zed' });
+
+  await world.runJob('search-order');
+  for (const [kind, { id }] of Object.entries({ users: followed, lists: full })) {
+    for (const q of ['qu', 'quill']) {
+      const { items } = await viewer.call(`GET /search/${kind}`, { query: { q } });
+      expect(items[0].id).toBe(id);
+    }
   }
 });
 

@@ -1,5 +1,5 @@
 import type { List } from '@taste-archive/contract';
-import { listCard } from '../../cards/list';
+import { listCard, listSize } from '../../cards/list';
 import type { Queries } from '../../db/queries';
 import { raw, sql } from '../../db/sql';
 import { VIEWER } from '../../db/visibility';
@@ -23,8 +23,7 @@ export async function readFittingLists(db: Queries, workIds: string[]): Promise<
       SELECT list_id, count(*) AS held FROM unnest(${workIds}::uuid[]) wanted, LATERAL ${holders} i
       GROUP BY list_id ORDER BY held DESC, list_id LIMIT ${SHORTLIST}),
     ranked AS (
-      SELECT list_id, held / sqrt(5 + (
-        SELECT position FROM list_items WHERE list_id = s.list_id ORDER BY position DESC LIMIT 1)) AS fit
+      SELECT list_id, held / sqrt(4 + ${listSize(sql`s.list_id`)}) AS fit
       FROM shortlist s ORDER BY fit DESC, list_id)
     SELECT ${listCard} AS list FROM ranked, LATERAL (
       SELECT * FROM lists l WHERE id = list_id AND owner_id <> ${VIEWER} AND (

@@ -2,6 +2,7 @@ import { chunk, uniq } from 'es-toolkit';
 import type { Queries } from '../../db/queries';
 import { sql, type Sql } from '../../db/sql';
 import { describe, type Entry } from './entries';
+import { LISTS } from './sources';
 import { learnWords } from './spelling';
 import { KINDS, type Kind } from './terms';
 
@@ -31,11 +32,11 @@ const ENTRIES: Record<Kind, Sql> = {
     FROM artists WHERE id = wanted`,
   list: sql`
     SELECT id, ARRAY[title] AS names, coalesce(criterion, '') AS about,
-      0 AS popularity, false AS "fromCatalog"
-    FROM lists WHERE id = wanted`,
+      ${LISTS.popularity} AS popularity, false AS "fromCatalog"
+    FROM lists l WHERE id = wanted`,
   user: sql`
     SELECT id, ARRAY[handle, display_name] AS names, '' AS about,
-      0 AS popularity, false AS "fromCatalog"
+      popularity, false AS "fromCatalog"
     FROM users WHERE id = wanted AND handle IS NOT NULL`,
 };
 

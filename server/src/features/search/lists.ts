@@ -1,5 +1,6 @@
 import { GENRES, type List, type Page } from '@taste-archive/contract';
 import { uniq } from 'es-toolkit';
+import { listSize } from '../../cards/list';
 import type { Queries } from '../../db/queries';
 import { sql, type Sql } from '../../db/sql';
 import { sameNameKey } from '../../text/normalise';
@@ -56,11 +57,10 @@ const listsHolding = (genres: string[]): Source => ({
 
 /** A list leads when many of its works, and a large share of them, have the genre. */
 async function findByGenre(db: Queries, genres: string[]): Promise<string[]> {
-  const size = sql`(SELECT position + 1 FROM list_items WHERE list_id = l.id ORDER BY position DESC LIMIT 1)`;
   const lists = await db.all<{ id: string }>(sql`
     SELECT held.id FROM (
       SELECT list_id AS id, count(*) FROM ${someItemsOf(genres)} item GROUP BY list_id
-    ) held, ${lookUp(LISTS, sql`held.id`, sql`${size} AS size`)} list
+    ) held, ${lookUp(LISTS, sql`held.id`, sql`${listSize(sql`l.id`)} AS size`)} list
     ORDER BY count ^ 2 / size DESC, id LIMIT ${MOST_RESULTS}`);
   return lists.map(({ id }) => id);
 }

@@ -1,6 +1,6 @@
 import type { WorkType } from '@taste-archive/contract';
 import { artistCard } from '../../cards/artist';
-import { listCard } from '../../cards/list';
+import { listCard, listSize } from '../../cards/list';
 import { personCard } from '../../cards/user';
 import { workCard } from '../../cards/work';
 import { sql, type Sql } from '../../db/sql';
@@ -58,7 +58,7 @@ export const LISTS: Source = {
   id: sql`l.id`,
   name: sql`l.title`,
   card: listCard,
-  popularity: sql`(SELECT count(*) FROM list_items WHERE list_id = l.id AND position < 10)`,
+  popularity: sql`least(${listSize(sql`l.id`)}, 10)`,
 };
 
 export const USERS: Source = {
@@ -68,5 +68,5 @@ export const USERS: Source = {
   id: sql`u.id`,
   name: sql`(u.handle || ' ' || u.display_name)`,
   card: personCard,
-  popularity: sql`10 * log(u.follower_count + 1)`,
+  popularity: sql`u.popularity`,
 };
