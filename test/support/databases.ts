@@ -19,10 +19,10 @@ export async function prepareTemplate(fill = async (_db) => {}) {
   };
 }
 
-export async function cloneTemplate() {
+async function createForTest(template?) {
   const name = `${process.env.TEST_TEMPLATE}_${suffix()}`;
-  return {
-    url: await createDatabase(name, process.env.TEST_TEMPLATE),
-    drop: () => dropDatabase(name),
-  };
+  return { url: await createDatabase(name, template), drop: () => dropDatabase(name) };
 }
+
+export const emptyDatabase = () => createForTest();
+export const cloneTemplate = () => createForTest(process.env.TEST_TEMPLATE);

@@ -30,9 +30,14 @@ function movableClock() {
 }
 
 /** The real server, on a database, a mailbox and a media folder of its own. */
-export async function startWorld({ hosting = {}, rateLimits = {}, runJobs = false } = {}) {
+export async function startWorld({
+  hosting = {},
+  rateLimits = {},
+  runJobs = false,
+  database: given = undefined,
+} = {}) {
   const [database, mailbox, mediaDir] = await Promise.all([
-    cloneTemplate(),
+    given ?? cloneTemplate(),
     openMailbox(),
     mkdtemp(join(tmpdir(), 'taste-media-')),
   ]);
