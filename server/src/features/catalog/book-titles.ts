@@ -9,6 +9,7 @@ const ENDINGS = [
   / \([^()]+#[\d.]+\)$/, // (Discworld, #4)
   /,? (vol\.?|volume) 0*1(: .*)?$/i, // A first volume stands for its series.
   /[,;:] or,? .+$/i,
+  / board book$/i,
 ];
 
 const withoutEnding = (title: string): string =>
