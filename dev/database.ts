@@ -22,7 +22,7 @@ async function fillWithSamples(url: string, secret: string): Promise<void> {
   });
   await learnFromRecords(services.bulkDb, new Date());
   await Promise.all([server.close(), mailbox.close()]);
-  await Promise.all([services.db.close(), services.bulkDb.close()]);
+  await Promise.all([services.db.close(), services.readDb.close(), services.bulkDb.close()]);
 }
 
 /** Makes the database on the first run. It is filled under another name, so an interrupted run leaves no half of it. */

@@ -1,4 +1,4 @@
-import { connect } from '../server/src/db/database';
+import { connectForRequests } from '../server/src/db/database';
 import { RATE_LIMITS } from '../server/src/http/rate-limits';
 import { smtpMailer } from '../server/src/mail/mailer';
 import { loadBundledCatalog } from '../server/src/privileged/catalog/bundled';
@@ -25,7 +25,7 @@ export async function openDevServices({
   await loadBundledCatalog(storage.bulkDb);
   return {
     ...storage,
-    db: connect(settings.DATABASE_URL, 'requests'),
+    ...connectForRequests(settings.DATABASE_URL),
     mailer: smtpMailer(smtpUrl, SENDER, storage.log),
     secret,
     rateLimits: RATE_LIMITS,

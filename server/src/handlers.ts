@@ -15,6 +15,7 @@ import { postHandlers } from './features/posts';
 import { recommendationHandlers } from './features/recommendations/handlers';
 import { recordHandlers } from './features/records/handlers';
 import { reportHandlers } from './features/reports';
+import { searchHandlers } from './features/search/handlers';
 import { tasteHandlers } from './features/taste/handlers';
 import { workHandlers } from './features/works';
 import type { Handlers } from './http/handler';
@@ -26,7 +27,6 @@ import { meHandlers } from './privileged/me';
 import { correctionHandlers } from './privileged/moderation/correction';
 import { moderationHandlers } from './privileged/moderation/handlers';
 import { mergeHandlers } from './privileged/moderation/merge';
-import { searchHandlers } from './privileged/search';
 import { signInHandlers } from './privileged/sign-in/handlers';
 import { undoImportHandlers } from './privileged/undo-import/handlers';
 import type { Services } from './services';
@@ -56,7 +56,7 @@ export const createHandlers = (services: Services): Handlers<Endpoints> => ({
   ...recommendationHandlers(services.clock, services.log),
   ...recordHandlers,
   ...reportHandlers,
-  ...searchHandlers(services),
+  ...searchHandlers(services.clock, services.log),
   ...signInHandlers(services),
   ...tasteHandlers,
   ...undoImportHandlers(services),

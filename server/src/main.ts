@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createSecureContext } from 'node:tls';
-import { connect } from './db/database';
+import { connectForRequests } from './db/database';
 import { closeGently } from './http/closing';
 import { CAPACITY } from './http/load';
 import { RATE_LIMITS } from './http/rate-limits';
@@ -27,11 +27,10 @@ runProgram(async () => {
 
   const storage = await openStorage(settings);
   await loadBundledCatalog(storage.bulkDb);
-  const db = connect(settings.DATABASE_URL, 'requests');
   const server = await createServer(
     {
       ...storage,
-      db,
+      ...connectForRequests(settings.DATABASE_URL),
       mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, storage.log),
       secret: settings.SECRET,
       rateLimits: RATE_LIMITS,

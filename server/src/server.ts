@@ -40,7 +40,7 @@ export async function createServer(
   const load = guardLoad(server, services);
 
   server.get('/health', async () => {
-    await services.db.run(sql`SELECT`);
+    await services.readDb.run(sql`SELECT`);
     return { ready: true };
   });
   await serveApi(server, createHandlers(services), services, load);

@@ -8,6 +8,8 @@ import type { MediaStore } from './media/store';
 /** Everything that the server reaches outside itself. An entry point builds these and hands them in. */
 export interface Services {
   db: Database;
+  /** Serves the requests that only read. */
+  readDb: Database;
   bulkDb: Database;
   mailer: Mailer;
   media: MediaStore;

@@ -6,7 +6,7 @@ import { openWorld } from './world';
 const RECORDS = 300;
 
 const { db, services, members, works } = await openWorld();
-const { pool } = services.db;
+const { pool } = services.readDb;
 const trace = traceStatements(pool);
 const [[viewer, { handle }]] = await Promise.all([members(2), works(RECORDS)]);
 

@@ -35,7 +35,7 @@ const MOST_BUFFERS = {
 };
 
 test('the main pages keep their plans', async () => {
-  const { pool } = services.db;
+  const { pool } = services.readDb;
   const trace = traceStatements(pool);
   const requests = await requestsOf(url, { ...cast, db }, 0);
   for (const [label, most] of Object.entries(MOST_BUFFERS)) {

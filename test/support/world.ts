@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { openMailbox } from '../../dev/mailbox';
-import { connect } from '../../server/src/db/database';
+import { connect, connectForRequests } from '../../server/src/db/database';
 import { sql } from '../../server/src/db/sql';
 import { RATE_LIMITS } from '../../server/src/http/rate-limits';
 import { JOBS } from '../../server/src/jobs/all';
@@ -49,7 +49,7 @@ export async function startWorld({
     },
   });
   const services = {
-    db: connect(database.url, 'requests'),
+    ...connectForRequests(database.url),
     bulkDb: connect(database.url, 'bulk'),
     mailer: smtpMailer(mailbox.smtpUrl, 'hello@example.test', log),
     media: await diskStore(mediaDir),
@@ -86,7 +86,12 @@ export async function startWorld({
       const closed = server.close();
       server.server.closeAllConnections();
       await Promise.all([closed, jobs?.stop()]);
-      await Promise.all([services.db.close(), db.close(), mailbox.close()]);
+      await Promise.all([
+        services.db.close(),
+        services.readDb.close(),
+        db.close(),
+        mailbox.close(),
+      ]);
       // Its database goes with all the others at the end of the run, since each drop forces a checkpoint.
       await rm(mediaDir, { recursive: true });
     },

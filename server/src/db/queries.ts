@@ -1,7 +1,11 @@
 import { ApiError } from '@taste-archive/contract';
 import type { Sql } from './sql';
 
-export type Execute = (statement: Sql) => Promise<{ rows: unknown[]; rowCount: number | null }>;
+export type Statement = Pick<Sql, 'text' | 'values'>;
+
+export type Execute = (
+  statement: Statement,
+) => Promise<{ rows: unknown[]; rowCount: number | null }>;
 
 export interface Queries {
   execute: Execute;

@@ -1,8 +1,8 @@
-import { createQueries, type Queries } from './queries';
-import { raw, sql, type Sql } from './sql';
+import { narrowing } from './narrowing';
+import { raw } from './sql';
 
 /** The viewer's id, in any statement of a narrowed database. */
-export const VIEWER = raw('$1');
+export const VIEWER = raw('$0');
 
 /**
  * A binary search. NOT IN would build a hash table of its own for every table that a statement reads,
@@ -18,34 +18,37 @@ const partedFrom = (memberId: string): string => `
   SELECT blocked_id AS id FROM blocks WHERE blocker_id = ${memberId}
   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${memberId}`;
 
-const COMMENT_IS_SHOWN = `(NOT c.hidden OR c.author_id = $1) AND ${seen('c.author_id')}`;
+const COMMENT_IS_SHOWN = `(NOT c.hidden OR c.author_id = $0) AND ${seen('c.author_id')}`;
+
+const inline = (select: string): string => `NOT MATERIALIZED (${select})`;
+const once = (select: string): string => `MATERIALIZED (${select})`;
 
 /**
  * Who may see what. Each expression takes the name of its table, so a statement that reads `posts`
  * reads only the posts that its viewer may see, and a forgotten filter cannot leak. The target of
  * an INSERT, UPDATE or DELETE is still the table itself.
  */
-const NARROWED_TABLES = `
-  -- Everyone the viewer may block or report, which a block by either does not change.
-  known_users AS NOT MATERIALIZED (
+const NARROWED_TABLES = {
+  // Everyone the viewer may block or report, which a block by either does not change.
+  known_users: inline(`
     SELECT id, handle, display_name, avatar_url FROM users
-    WHERE handle IS NOT NULL AND (NOT concealed OR id = $1)),
+    WHERE handle IS NOT NULL AND (NOT concealed OR id = $0)`),
 
-  -- The ratings that averages count, the same for every viewer. Sum count by work and rating.
-  counted_ratings AS NOT MATERIALIZED (
+  // The ratings that averages count, the same for every viewer. Sum count by work and rating.
+  counted_ratings: inline(`
     SELECT work_id, rating, count FROM rating_tallies
     UNION ALL
     SELECT w.id, rating, CASE WHEN concealed THEN -1 ELSE 1 END FROM works w, users u, LATERAL (
       SELECT rating FROM posts WHERE work_id = w.id AND author_id = u.id AND published OFFSET 0) p
-    WHERE untallied = NOT concealed AND rating IS NOT NULL),
+    WHERE untallied = NOT concealed AND rating IS NOT NULL`),
 
-  unseen AS MATERIALIZED (
+  unseen: once(`
     SELECT ARRAY(
-      ${partedFrom('$1')} UNION ALL SELECT id FROM users WHERE concealed AND id <> $1 ORDER BY id)),
+      ${partedFrom('$0')} UNION ALL SELECT id FROM users WHERE concealed AND id <> $0 ORDER BY id)`),
 
-  users AS NOT MATERIALIZED (
+  users: inline(`
     SELECT id, handle, display_name, bio, avatar_url, hidden, popularity, created_at,
-      CASE WHEN id = $1 THEN favourite_genres END AS favourite_genres,
+      CASE WHEN id = $0 THEN favourite_genres END AS favourite_genres,
       -- Whichever is less work: counting those who are seen, or looking up those who are not.
       CASE WHEN follower_count < 10 * cardinality((TABLE unseen))
         THEN (SELECT count(*) FROM follows WHERE followee_id = users.id AND ${seen('follower_id')})
@@ -53,94 +56,76 @@ const NARROWED_TABLES = `
           SELECT count(DISTINCT unseen_id) FROM unnest((TABLE unseen)) unseen_id
           WHERE (SELECT true FROM follows WHERE follower_id = unseen_id AND followee_id = users.id))
       END AS follower_count
-    FROM users WHERE handle IS NOT NULL AND ${seen('id')}),
+    FROM users WHERE handle IS NOT NULL AND ${seen('id')}`),
 
-  follows AS NOT MATERIALIZED (
+  follows: inline(`
     SELECT * FROM follows
-    WHERE ${seen('follower_id')} AND ${seen('followee_id')}),
+    WHERE ${seen('follower_id')} AND ${seen('followee_id')}`),
 
-  posts AS NOT MATERIALIZED (
+  posts: inline(`
     SELECT *, (
       SELECT count(*) FROM comments c WHERE post_id = p.id AND ${COMMENT_IS_SHOWN}
         AND ${outside(`ARRAY(${partedFrom('p.author_id')} ORDER BY id)`, 'c.author_id')}
     ) AS comment_count
-    FROM posts p WHERE (published OR author_id = $1) AND ${seen('author_id')}),
+    FROM posts p WHERE (published OR author_id = $0) AND ${seen('author_id')}`),
 
-  likes AS NOT MATERIALIZED (SELECT * FROM likes WHERE ${seen('user_id')}),
+  likes: inline(`SELECT * FROM likes WHERE ${seen('user_id')}`),
 
-  comments AS NOT MATERIALIZED (
+  comments: inline(`
     SELECT * FROM comments c WHERE ${COMMENT_IS_SHOWN} AND (
       SELECT NOT EXISTS (SELECT FROM (${partedFrom('p.author_id')}) parted WHERE id = c.author_id)
-      FROM posts p WHERE p.id = c.post_id)),
+      FROM posts p WHERE p.id = c.post_id)`),
 
-  activity AS NOT MATERIALIZED (
-    SELECT * FROM activity WHERE recipient_id = $1 AND ${seen('actor_id')}),
+  activity: inline(`
+    SELECT * FROM activity WHERE recipient_id = $0 AND ${seen('actor_id')}`),
 
-  blocks AS NOT MATERIALIZED (SELECT * FROM blocks WHERE blocker_id = $1),
+  blocks: inline(`SELECT * FROM blocks WHERE blocker_id = $0`),
 
-  dismissals AS NOT MATERIALIZED (SELECT * FROM dismissals WHERE user_id = $1),
+  dismissals: inline(`SELECT * FROM dismissals WHERE user_id = $0`),
 
-  lists AS NOT MATERIALIZED (
-    SELECT * FROM lists WHERE (published OR owner_id = $1) AND ${seen('owner_id')}),
+  lists: inline(`
+    SELECT * FROM lists WHERE (published OR owner_id = $0) AND ${seen('owner_id')}`),
 
-  list_items AS NOT MATERIALIZED (
-    SELECT * FROM list_items WHERE EXISTS (SELECT FROM lists WHERE id = list_id)),
+  list_items: inline(`
+    SELECT * FROM list_items WHERE EXISTS (SELECT FROM lists WHERE id = list_id)`),
 
-  archive_entries AS NOT MATERIALIZED (
+  archive_entries: inline(`
     SELECT user_id, work_id, artist_id, target_id, kind, shelf, visibility, import_id, created_at,
-      CASE WHEN user_id = $1 THEN seen_on ELSE '{}' END AS seen_on
+      CASE WHEN user_id = $0 THEN seen_on ELSE '{}' END AS seen_on
     FROM archive_entries
-    WHERE (visibility = 'public' OR user_id = $1) AND ${seen('user_id')}),
+    WHERE (visibility = 'public' OR user_id = $0) AND ${seen('user_id')}`),
 
-  -- Any work opens by its id. Only these may be offered: in search, recommendations and credits.
-  listed_works AS NOT MATERIALIZED (
+  // Any work opens by its id. Only these may be offered: in search, recommendations and credits.
+  listed_works: inline(`
     SELECT * FROM works w WHERE merged_into IS NULL AND NOT hidden AND (NOT imported OR EXISTS (
       SELECT FROM posts WHERE work_id = w.id
       UNION ALL SELECT FROM archive_entries WHERE work_id = w.id
-      UNION ALL SELECT FROM list_items WHERE work_id = w.id))),
+      UNION ALL SELECT FROM list_items WHERE work_id = w.id))`),
 
-  listed_artists AS NOT MATERIALIZED (
+  listed_artists: inline(`
     SELECT * FROM artists a WHERE source = 'bundled' OR (
-      SELECT true FROM credits JOIN listed_works ON id = work_id WHERE artist_id = a.id LIMIT 1))
-`;
+      SELECT true FROM credits JOIN listed_works ON id = work_id WHERE artist_id = a.id LIMIT 1)`),
+};
 
 /** Moderation's tools see past blocks and hiding, but never what a member keeps private. */
-const MODERATED_TABLES = `
-  users AS NOT MATERIALIZED (
-    SELECT id, handle, display_name, bio, avatar_url, hidden, status, erase_at FROM users),
+const MODERATED_TABLES = {
+  users: inline(`
+    SELECT id, handle, display_name, bio, avatar_url, hidden, status, erase_at FROM users`),
 
-  posts AS NOT MATERIALIZED (SELECT * FROM posts WHERE visibility = 'public'),
+  posts: inline(`SELECT * FROM posts WHERE visibility = 'public'`),
 
-  comments AS NOT MATERIALIZED (
-    SELECT * FROM comments c WHERE EXISTS (SELECT FROM posts WHERE id = c.post_id)),
+  comments: inline(`
+    SELECT * FROM comments c WHERE EXISTS (SELECT FROM posts WHERE id = c.post_id)`),
 
-  lists AS NOT MATERIALIZED (SELECT * FROM lists WHERE visibility = 'public'),
+  lists: inline(`SELECT * FROM lists WHERE visibility = 'public'`),
 
-  list_items AS NOT MATERIALIZED (
-    SELECT * FROM list_items WHERE EXISTS (SELECT FROM lists WHERE id = list_id)),
+  list_items: inline(`
+    SELECT * FROM list_items WHERE EXISTS (SELECT FROM lists WHERE id = list_id)`),
 
-  archive_entries AS NOT MATERIALIZED (
+  archive_entries: inline(`
     SELECT user_id, work_id, target_id, kind, visibility FROM archive_entries
-    WHERE visibility = 'public' OR user_id = $1)
-`;
-
-const LEADING_WITH = /^\s*WITH\s/;
-
-function narrowing(tables: string): (db: Queries, viewerId: string) => Queries {
-  const expressions = raw(tables.replace(/--.*/g, '').replace(/\s+/g, ' '));
-
-  function narrow({ strings: [start = '', ...rest], values }: Sql, viewerId: string): Sql {
-    const statement = sql([start.replace(LEADING_WITH, ', '), ...rest], ...values);
-    return sql`WITH viewer AS (SELECT ${viewerId}::uuid), ${expressions} ${statement}`;
-  }
-
-  const narrowed = (db: Queries, viewerId: string): Queries =>
-    createQueries(
-      (statement) => db.execute(narrow(statement, viewerId)),
-      (work) => db.transaction((tx) => work(narrowed(tx, viewerId))),
-    );
-  return narrowed;
-}
+    WHERE visibility = 'public' OR user_id = $0`),
+};
 
 /** The database as one member may see it. */
 export const narrowTo = narrowing(NARROWED_TABLES);

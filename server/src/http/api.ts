@@ -18,7 +18,7 @@ import type { Services } from '../services';
 import type { Download, Handlers, Viewer } from './handler';
 import { measureBody, readInput } from './input';
 import { inTurns, type LoadGuard } from './load';
-import { networkOf, spend } from './rate-limits';
+import { limitMembers, networkOf } from './rate-limits';
 
 function authorize(viewer: Viewer, access: Access): void {
   if (access !== 'session' && !viewer.isMember) {
@@ -43,11 +43,12 @@ function send(reply: FastifyReply, endpoint: Endpoint, answer: unknown): Fastify
 export async function serveApi(
   server: FastifyInstance,
   handlers: Handlers<Endpoints>,
-  { db, clock, rateLimits }: Services,
+  { db: writeDb, readDb, clock, rateLimits }: Services,
   load: LoadGuard,
 ): Promise<void> {
   await server.register(multipart);
   server.decorateRequest('viewer', null);
+  const limit = limitMembers(rateLimits);
 
   for (const route of ROUTES) {
     const endpoint: Endpoint = endpoints[route];
@@ -55,6 +56,7 @@ export async function serveApi(
     const handle = endpoint.upload ? inTurns(handler) : handler;
     const { method, path } = locate(route);
     const { access, rate } = rulesOf(route);
+    const db = method === 'GET' ? readDb : writeDb;
 
     /** Runs before the body is read, so that a refused request costs no memory. */
     async function admit(request: FastifyRequest, reply: FastifyReply): Promise<void> {
@@ -62,12 +64,7 @@ export async function serveApi(
       const viewer = await authenticate(db, request.headers.authorization, now);
       authorize(viewer, access);
       load.reserve(measureBody(request, endpoint), viewer.id, reply);
-      if (rate) {
-        await spend(db, now, {
-          [`${rate} by ${viewer.id}`]: rateLimits[rate].member,
-          [`${rate} from ${networkOf(request.ip)}`]: rateLimits[rate].network,
-        });
-      }
+      if (rate) await limit(db, now, rate, { memberId: viewer.id, network: networkOf(request.ip) });
       request.setDecorator('viewer', viewer);
     }
 

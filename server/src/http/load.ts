@@ -36,7 +36,10 @@ export interface LoadGuard {
 }
 
 /** Refuses work before it starts, so that what was admitted can still finish. */
-export function guardLoad(server: FastifyInstance, { db, clock, log }: Services): LoadGuard {
+export function guardLoad(
+  server: FastifyInstance,
+  { db, readDb, clock, log }: Services,
+): LoadGuard {
   const reservations = new Set<{ bytes: number; memberId: string }>();
   const total = (held: { bytes: number }[]): number =>
     held.reduce((sum, { bytes }) => sum + bytes, 0);
@@ -52,7 +55,7 @@ export function guardLoad(server: FastifyInstance, { db, clock, log }: Services)
   }
 
   server.addHook('onRequest', (_request, _reply, next) => {
-    if (db.pool.waitingCount >= CAPACITY.waitingStatements) refuse();
+    if (db.pool.waitingCount + readDb.pool.waitingCount >= CAPACITY.waitingStatements) refuse();
     next();
   });
 

@@ -1,5 +1,7 @@
 import { ApiError, type RateClass } from '@taste-archive/contract';
+import { clamp } from 'es-toolkit';
 import ipaddr from 'ipaddr.js';
+import { Lru } from 'toad-cache';
 import { HOUR, SECOND, shift } from '../clock';
 import type { Queries } from '../db/queries';
 import { empty, join, raw, sql, type Sql } from '../db/sql';
@@ -43,14 +45,15 @@ export async function spend(
   db: Queries,
   now: Date,
   limitsByKey: Record<string, number>,
+  requests = 1,
 ): Promise<void> {
   const step = (index: number): Sql => raw(`step${index}`);
   const counts = Object.entries(limitsByKey).map(
     ([key, limit], index) => sql`${step(index)} AS (
-      INSERT INTO rate_windows AS w SELECT ${key}, 1, ${shift(now, HOUR)}
+      INSERT INTO rate_windows AS w SELECT ${key}, ${requests}, ${shift(now, HOUR)}
       ${index ? sql`FROM ${step(index - 1)} WHERE allowed` : empty}
       ON CONFLICT (key) DO UPDATE SET
-        hits = CASE WHEN w.ends_at > ${now} THEN w.hits + 1 ELSE 1 END,
+        hits = excluded.hits + CASE WHEN w.ends_at > ${now} THEN w.hits ELSE 0 END,
         ends_at = CASE WHEN w.ends_at > ${now} THEN w.ends_at ELSE excluded.ends_at END
       RETURNING hits <= ${limit}::float8 AS allowed, ends_at AS "endsAt")`,
   );
@@ -59,4 +62,41 @@ export async function spend(
     sql`WITH ${join(counts)} ${join(refusals, ' UNION ALL ')}`,
   );
   if (full) throw new RateLimited(Math.ceil((full.endsAt.getTime() - now.getTime()) / SECOND));
+}
+
+/** A high limit is counted ahead, in this many parts, so that most requests need no statement. */
+const PARTS_OF_A_LIMIT = 1000;
+const LARGEST_PART = 20;
+const CALLERS_REMEMBERED = 10_000;
+
+interface Caller {
+  memberId: string;
+  network: string;
+}
+
+/** Makes the function that counts a member's request, and refuses it past a limit. */
+export function limitMembers(
+  limits: RateLimits,
+): (db: Queries, now: Date, rate: RateClass, caller: Caller) => Promise<void> {
+  const countedAhead = new Lru<number>(CALLERS_REMEMBERED);
+  return async (db, now, rate, { memberId, network }) => {
+    const caller = `${rate} ${memberId} ${network}`;
+    const left = (): number => countedAhead.get(caller) ?? 0;
+    if (!left()) {
+      const limit = limits[rate];
+      const part = clamp(
+        Math.floor(Math.min(limit.member, limit.network) / PARTS_OF_A_LIMIT),
+        1,
+        LARGEST_PART,
+      );
+      await spend(
+        db,
+        now,
+        { [`${rate} by ${memberId}`]: limit.member, [`${rate} from ${network}`]: limit.network },
+        part,
+      );
+      countedAhead.set(caller, left() + part);
+    }
+    countedAhead.set(caller, left() - 1);
+  };
 }

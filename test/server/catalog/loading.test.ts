@@ -101,7 +101,10 @@ test('no step of a load compares each line with every stored credit', async () =
   await world.db.transaction((tx) => {
     const explaining = createQueries(async (statement) => {
       if (statement.text.startsWith('DECLARE')) {
-        const plan = JSON.stringify(await tx.all(sql`EXPLAIN ANALYZE ${statement}`));
+        const { text, values } = statement;
+        const plan = JSON.stringify(
+          (await tx.execute({ text: `EXPLAIN ANALYZE ${text}`, values })).rows,
+        );
         wasted.push(0, ...(plan.match(/(?<=Removed by Join Filter: )\d+/g) ?? []));
       }
       return tx.execute(statement);

@@ -54,6 +54,24 @@ test('more requests than the database can take: the excess is refused unqueued',
   await member.call('GET /me');
 });
 
+test('writes that wait for a lock hold up no reader', async () => {
+  const member = await server.member();
+  let writes;
+  await drill.db.transaction(async (tx) => {
+    await tx.run(sql`SELECT FROM users WHERE id = ${member.id} FOR UPDATE`);
+    writes = Array.from({ length: 20 }, () =>
+      member.call('PATCH /me', { body: { bio: 'Patient' } }),
+    );
+    await eventually(() =>
+      drill.db.one(sql`
+        SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
+        HAVING count(*) >= 6`),
+    );
+    expect((await member.attempt('GET /feed')).status).toBe(200);
+  });
+  await Promise.all(writes);
+});
+
 test('more uploads than memory allows: the excess is refused unread', async () => {
   const [latecomer, ...uploaders] = await server.members(4);
   const perMember = Math.floor(CAPACITY.largeBodyBytesPerMember / LIMITS.avatarBytes);

@@ -1,7 +1,8 @@
 import { ROUTES, rulesOf } from '@taste-archive/contract';
 import { expect, test } from 'vitest';
+import { traceStatements } from '../../../bench/support/statements';
 import { HOUR, MINUTE } from '../../../server/src/clock';
-import { RATE_LIMITS } from '../../../server/src/http/rate-limits';
+import { limitMembers, RATE_LIMITS } from '../../../server/src/http/rate-limits';
 import { apiClient } from '../../support/client';
 import { openWorld, refusal } from '../world';
 
@@ -42,6 +43,18 @@ test.for(CLASSES)('%s is limited by member and by address', async (rate, { onTes
 
   world.clock.advance(40 * MINUTE);
   expect(await limited('192.0.2.1', eager)).toBe(false);
+});
+
+test('a high limit is counted in parts, and still holds exactly across two servers', async () => {
+  const limits = { ...RATE_LIMITS, search: { member: 3000, network: 9000 } };
+  const servers = [limitMembers(limits), limitMembers(limits)];
+  const caller = { memberId: 'eager', network: '192.0.2.9' };
+  const search = (n) => servers[n % 2](world.db, world.clock.now(), 'search', caller);
+  const statements = await traceStatements(world.db.pool)(async () => {
+    for (let n = 0; n < 3000; n++) await search(n);
+  });
+  expect(statements).toHaveLength(1000);
+  for (const n of [0, 1]) await expect(search(n)).rejects.toThrow('Too many requests');
 });
 
 test('rating 300 works in one sitting is fine', async () => {

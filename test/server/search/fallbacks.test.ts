@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { raw, sql } from '../../../server/src/db/sql';
-import { withTimeLimit } from '../../../server/src/db/time-limit';
+import { limitTime } from '../../../server/src/db/time-limit';
 import { ids, openWorld, refusal } from '../world';
 
 const world = await openWorld();
@@ -48,12 +48,10 @@ test('a slow search is cancelled in the database, and gives title matches and po
 });
 
 test('the time limit holds for all the statements together', async () => {
-  const slowInParts = withTimeLimit(world.db, world.clock, 60_000, async (tx) => {
-    await tx.run(sql`SELECT`);
-    world.clock.advance(60_000);
-    await tx.run(sql`SELECT pg_sleep(5)`);
-  });
-  await expect(slowInParts).rejects.toMatchObject({ code: '57014' });
+  const db = limitTime(world.services.readDb, world.clock);
+  await db.run(sql`SELECT`);
+  world.clock.advance(1900);
+  await expect(db.run(sql`SELECT pg_sleep(1)`)).rejects.toMatchObject({ code: '57014' });
 });
 
 test('a failed search gives title matches and popular works', async () => {
@@ -83,14 +81,17 @@ test('a later page fails rather than repeat the first', async () => {
 
 const MEMBER_WORKS_ALONE = { items: [added], nextCursor: null, note: 'Some sources unavailable' };
 
-test.each(['works', 'artists', 'credits'])(
-  'without the table of %s, member-added works are still found',
-  async (table) => {
-    await removeTable(table);
-    expect(await searchWorks()).toEqual(MEMBER_WORKS_ALONE);
-    expect((await searchWorks({ type: 'film' })).items).toEqual([]);
-  },
-);
+test('without the table of works, member-added works are still found', async () => {
+  await removeTable('works');
+  expect(await searchWorks()).toEqual(MEMBER_WORKS_ALONE);
+  expect((await searchWorks({ type: 'film' })).items).toEqual([]);
+});
+
+test.each(['artists', 'credits'])('a search of works needs no table of %s', async (table) => {
+  const usual = await searchWorks();
+  await removeTable(table);
+  expect(await searchWorks()).toEqual(usual);
+});
 
 test('a catalog that never answers gives only the member-added works that may be offered', async () => {
   for (const change of [sql`hidden = true`, sql`imported = true`, sql`merged_into = ${added.id}`]) {

@@ -66,6 +66,10 @@ describe.each([
       기셍충: 'Parasite',
     },
   ],
+  [
+    'a typo that spells another word',
+    { 'fellowship wall': 'Fellowship Hall', 'felowship wall': 'Fellowship Hall' },
+  ],
   ['a typo in a half-typed title', { intersr: 'Interstellar', 'spirted aw': 'Spirited Away' }],
   ['missing accents', { amelie: 'Amélie', 'aeon flux': 'Æon Flux', СТАЛКЕР: 'Сталкер' }],
   [
@@ -124,6 +128,23 @@ test('popularity chooses among works of one title, unless the query does', async
   expect(await year('dune book')).toBe(1965);
   expect(await search('dune', { type: 'book' })).toMatchObject([{ releaseYear: 1965 }]);
   expect(await search('dune', { genre: 'classics' })).toMatchObject([{ releaseYear: 1965 }]);
+});
+
+test('a half-typed last word is completed, unless the query is a well-known title', async () => {
+  await world.worksFrom([
+    { title: 'Tin Star', popularity: 60 },
+    { title: 'Tin Starl' },
+    ...['Tin Starfish', 'Return of the Tin Star', 'Song of the Tin Starling'].map((title) => ({
+      title,
+    })),
+  ]);
+  expect(await titles('tin starl')).toContain('Song of the Tin Starling');
+  expect(await titles('tin star')).toEqual([
+    'Tin Star',
+    'Tin Starl',
+    'Tin Starfish',
+    'Return of the Tin Star',
+  ]);
 });
 
 test('a member-added work is found at once, by anyone, with the same forgiveness', async () => {

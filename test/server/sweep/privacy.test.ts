@@ -88,7 +88,9 @@ const DERIVED = /^(rate_windows|email_codes|rating_tallies|search_|name_locks|gr
 const ownedRows = async () =>
   (await everyRow(world.db))
     .filter((row) => !DERIVED.test(row))
-    .map((row) => row.replace(/"follower_count": \d+/, ''));
+    .map((row) =>
+      row.startsWith('users:') ? row.replace(/"(follower_count|popularity)": [\d.]+/g, '') : row,
+    );
 
 const newcomer = await world.signIn();
 const leaver = await world.member();

@@ -1,11 +1,11 @@
 import { WorkType, type recommendationEndpoints, type Reply } from '@taste-archive/contract';
 import type { Logger } from 'pino';
 import { keptWorkId } from '../../cards/work';
-import { SECOND, type Clock } from '../../clock';
+import type { Clock } from '../../clock';
 import { DatabaseFailure } from '../../db/failure';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
-import { withTimeLimit } from '../../db/time-limit';
+import { limitTime } from '../../db/time-limit';
 import { VIEWER } from '../../db/visibility';
 import type { Handlers } from '../../http/handler';
 import { readCandidates } from './candidates';
@@ -19,7 +19,6 @@ import { pickVaried } from './variety';
 
 const SIGNALS_FOR_TASTE = 5;
 const RELATED_WORKS = 12;
-const TIME_LIMIT = 2 * SECOND;
 
 type ForYou = Reply<'GET /recommendations'>;
 
@@ -49,7 +48,7 @@ export const recommendationHandlers = (
 ): Handlers<typeof recommendationEndpoints> => ({
   async 'GET /recommendations'({ query: { type }, db, now }) {
     try {
-      return await withTimeLimit(db, clock, TIME_LIMIT, (tx) => recommend(tx, type, now));
+      return await recommend(limitTime(db, clock), type, now);
     } catch (error) {
       if (!(error instanceof DatabaseFailure)) throw error;
       log.warn({ err: error }, 'Recommendations fell back to popular works');

@@ -1,9 +1,10 @@
+import { uniqBy } from 'es-toolkit';
 import type { Queries } from '../../db/queries';
-import { sql } from '../../db/sql';
+import { sql, type Sql } from '../../db/sql';
 import type { NameRow } from './entries';
 import type { Lookup } from './query';
 import { lookUp, type Source } from './sources';
-import { KINDS, tierQueries } from './terms';
+import { KINDS, tierQueries, type Wanted } from './terms';
 
 export type Candidate = Omit<NameRow, 'key' | 'terms'>;
 
@@ -11,6 +12,7 @@ const WAYS = ['whole', 'start', 'words'];
 const LAST_CHARACTER = '\u{10ffff}';
 /** Bounds a search for a letter or two under a filter that almost nothing passes. */
 const STARTS_READ_IN_A_BAND = 2000;
+const WELL_KNOWN = 30;
 
 /**
  * The most popular names, up to `limit` each, that are the query, that start with it, and that hold
@@ -20,11 +22,16 @@ export async function readCandidates(
   db: Queries,
   source: Source,
   phrase: string,
-  { wholeKeys = [], keyStart = '', wordGroups = [] }: Lookup,
+  { wholeKeys = [], keyStart = '', wordGroups = [], finishedGroups = wordGroups }: Lookup,
   limit: number,
 ): Promise<{ candidates: Candidate[]; complete: boolean }> {
   const { kind, popularity = sql`n.popularity` } = source;
-  const tiers = tierQueries(kind, wordGroups, source.terms);
+  const tiersOf = (groups: Wanted[][]): Sql =>
+    sql`${tierQueries(kind, groups, source.terms)}::tsquery[]`;
+  // Only the catalog's works are so popular, so this tells nothing of what the viewer may not see.
+  const tiers = sql`CASE WHEN ${kind === 'work'} AND EXISTS (
+    SELECT FROM search_names WHERE key = ANY (${wholeKeys}) AND kind = ${KINDS.work} AND popularity >= ${WELL_KNOWN}
+  ) THEN ${tiersOf(finishedGroups)} ELSE ${tiersOf(wordGroups)} END`;
   // Bands and tiers are read from the most popular down, and only until the limit is met.
   const candidates = await db.all<Candidate & { way: string }>(sql`
     SELECT way, found.* FROM unnest(${WAYS}::text[]) way, LATERAL (
@@ -41,12 +48,12 @@ export async function readCandidates(
           ORDER BY key LIMIT ${STARTS_READ_IN_A_BAND}) named
         WHERE way = 'start' AND ${keyStart !== ''}
         UNION ALL
-        SELECT named.* FROM unnest(${tiers}::tsquery[]) next_tier, LATERAL (
+        SELECT named.* FROM unnest(${tiers}) next_tier, LATERAL (
           SELECT * FROM search_names WHERE terms @@ next_tier ORDER BY popularity DESC, id) named
         WHERE way = 'words'
         OFFSET 0
       ) n, ${lookUp(source, sql`n.id`, sql`${popularity} AS popularity`)} thing
       LIMIT ${limit}) found`);
   const complete = WAYS.every((way) => candidates.filter((row) => row.way === way).length < limit);
-  return { candidates, complete };
+  return { candidates: uniqBy(candidates, ({ id, name }) => id + name), complete };
 }

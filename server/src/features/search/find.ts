@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { decodeCursor, encodeCursor } from '../../db/cursor';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
+import { TextPage } from '../../db/text-page';
 import { parseQuery } from './query';
 import { rank } from './rank';
 import { lookUp, type Source } from './sources';
@@ -13,7 +14,7 @@ export interface Search {
 }
 
 /** From each index. Most searches end at their first page, which needs far fewer. */
-export const MOST_RESULTS = 1000;
+export const MOST_RESULTS = 500;
 const FIRST_PAGE_CANDIDATES = 30;
 
 export const offsetOf = (cursor: string | undefined): number =>
@@ -42,11 +43,11 @@ export async function pageOfIds<Item>(
   offset: number,
 ): Promise<Page<Item>> {
   const end = offset + PAGE_SIZE;
-  const { items } = await db.one<{ items: Item[] }>(sql`
-    SELECT coalesce(json_agg(item ORDER BY place), '[]') AS items
+  const { items } = await db.one<{ items: string }>(sql`
+    SELECT coalesce(json_agg(item ORDER BY place), '[]')::text AS items
     FROM unnest(${ids.slice(offset, end)}::uuid[]) WITH ORDINALITY n (id, place),
       ${lookUp(source, sql`n.id`, sql`${source.card} AS item`)} thing`);
-  return { items, nextCursor: ids.length > end ? encodeCursor(end) : null };
+  return new TextPage(items, ids.length > end ? encodeCursor(end) : null);
 }
 
 export async function find<Item>(

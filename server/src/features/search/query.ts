@@ -19,6 +19,8 @@ export interface Lookup {
   wholeKeys?: string[];
   keyStart?: string;
   wordGroups?: Wanted[][];
+  /** Asked for in their place when a whole key is a well-known title: a word's start is slow to look up. */
+  finishedGroups?: Wanted[][];
 }
 
 /** A shorter start begins too many words. It still finds the names that begin with it. */
@@ -56,17 +58,25 @@ export const byStart = ({ key, loose }: Query): Lookup => ({
   keyStart: loose ? clip(key, Math.max(key.length - LOOSE_LETTERS, SHORTEST_WORD_START)) : key,
 });
 
-export function byWords({ words, corrections, loose }: Query): Lookup {
+function groupsOf({ words, corrections, loose }: Query, { finished = false } = {}): Wanted[][] {
   const telling = longestWords(words, WORDS_LOOKED_UP);
+  const isAlone = telling.length === 1;
+  const lastWord = finished && !isAlone ? undefined : words.at(-1);
   const wanted = telling.map((word): Wanted => {
-    const isOpen =
-      isUnspaced(word) || (word === words.at(-1) && mayBeHalfTyped(word, telling.length === 1));
+    const isOpen = isUnspaced(word) || (word === lastWord && mayBeHalfTyped(word, isAlone));
     const start = isOpen ? word : undefined;
     const isCorrected = word.length >= SHORTEST_CORRECTED[loose ? 'loose' : 'strict'];
     const readings = formsOf(word).concat((isCorrected && corrections.get(word)) || []);
     return { start, words: readings.filter((reading) => reading !== start) };
   });
-  return {
-    wordGroups: loose ? wanted.map((_, dropped) => wanted.toSpliced(dropped, 1)) : [wanted],
-  };
+  return loose ? wanted.map((_, dropped) => wanted.toSpliced(dropped, 1)) : [wanted];
 }
+
+export const byFinishedWords = (query: Query): Lookup => ({
+  wordGroups: groupsOf(query, { finished: true }),
+});
+
+export const byWords = (query: Query): Lookup => ({
+  wordGroups: groupsOf(query),
+  finishedGroups: groupsOf(query, { finished: true }),
+});

@@ -1,13 +1,16 @@
 import type { Queries } from '../../db/queries';
 import { readCandidates } from './candidates';
-import { byStart, byWholeName, byWords, type Lookup, type Query } from './query';
+import { byFinishedWords, byStart, byWholeName, byWords, type Lookup, type Query } from './query';
 import { score } from './score';
 import type { Source } from './sources';
-import { readCorrections } from './spelling';
+import { readCorrections, type Suspects } from './spelling';
 import { split } from './words';
 
 /** The scores that a corrected whole name, and corrected words within a name, rarely beat. */
 const CONVINCING = { againstWholeNames: 70, againstWords: 30 };
+
+/** A shorter word has many corrections, which are slow to look up unless as whole names. */
+const LONG_WORD = 6;
 
 interface Match {
   id: string;
@@ -48,17 +51,33 @@ export async function rank(
     matches.sort((a, b) => b.points - a.points);
   }
 
-  await attempt(typed, byWholeName, byStart, byWords);
-  if (bestPoints() < CONVINCING.againstWholeNames) {
+  const correct = async (suspects: Suspects): Promise<Query> => ({
+    ...typed,
+    corrections: await readCorrections(db, typed.words, suspects),
+  });
+
+  async function attemptCorrected(corrected: Query): Promise<void> {
+    const slips = [...corrected.corrections.keys()];
+    if (!slips.length) return;
     const [bestAsTyped] = matches;
-    const corrected = { ...typed, corrections: await readCorrections(db, typed.words) };
+    if (!bestAsTyped && slips.every(({ length }) => length >= LONG_WORD))
+      return attempt(corrected, byWholeName, byWords);
+
     await attempt(corrected, byWholeName);
     const [best] = matches;
     if (best && best !== bestAsTyped) {
-      await attempt(correctedTo(corrected, best), byWords);
+      await attempt(correctedTo(corrected, best), byFinishedWords);
     } else if (matches.length < limit && bestPoints() < CONVINCING.againstWords) {
       await attempt(corrected, byWords);
     }
+  }
+
+  await attempt(typed, byWholeName, byStart, byWords);
+  if (bestPoints() < CONVINCING.againstWholeNames)
+    await attemptCorrected(await correct('unknown words'));
+  if (!matches.length) {
+    const corrected = await correct('all words');
+    await attemptCorrected(corrected);
     if (mayLoosen && !matches.length)
       await attempt({ ...corrected, loose: true }, byStart, byWords);
   }

@@ -1,6 +1,7 @@
+import { uniq } from 'es-toolkit';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
-import { longestWords } from './words';
+import { longestWords, split } from './words';
 
 const WORDS_CORRECTED = 8;
 
@@ -38,19 +39,31 @@ export async function learnWords(
     ON CONFLICT DO NOTHING`);
 }
 
+/** When the catalog knows every word, all are suspects. */
+export type Suspects = 'unknown words' | 'all words';
+
 /**
- * Every known word that is one slip from each typed one. None is preferred and none left out, so a
+ * Every known word that is one slip from each suspect. None is preferred and none left out, so a
  * word that only something unseen uses finds nothing and changes nothing: it cannot be detected.
  */
 export async function readCorrections(
   db: Queries,
   typed: string[],
+  suspects: Suspects,
 ): Promise<Map<string, string[]>> {
   const words = longestWords(typed.filter(isSpelt), WORDS_CORRECTED);
-  const near = await db.all<{ word: string }>(sql`
-    SELECT DISTINCT word FROM search_words
-    WHERE with_deletions(word) && ARRAY(
-      SELECT unnest(with_deletions(typed)) FROM unnest(${words}::text[]) typed)`);
-  const known = near.map(({ word }) => word);
-  return new Map(words.map((word) => [word, known.filter((other) => oneSlipApart(word, other))]));
+  if (!words.length) return new Map();
+  const isCleared = sql`${suspects === 'unknown words'}
+    AND (SELECT true FROM search_words WHERE word = suspect AND owner_id IS NULL) IS TRUE`;
+  const rows = await db.all<{ suspect: string; near: string }>(sql`
+    SELECT suspect, array_to_string(ARRAY(
+      SELECT word FROM search_words WHERE with_deletions(word) && with_deletions(suspect COLLATE "C")
+    ), ' ') AS near
+    FROM (
+      SELECT * FROM unnest(${words}::text[]) suspect ORDER BY ${isCleared} FETCH FIRST ROW WITH TIES) s`);
+  const corrections = rows.map(
+    ({ suspect, near }) =>
+      [suspect, uniq(split(near)).filter((word) => oneSlipApart(suspect, word))] as const,
+  );
+  return new Map(corrections.filter(([, { length }]) => length));
 }

@@ -6,30 +6,25 @@ import {
   type Work,
 } from '@taste-archive/contract';
 import { uniqBy } from 'es-toolkit';
-import { SECOND } from '../clock';
-import { DatabaseFailure } from '../db/failure';
-import { createQueries, type Queries } from '../db/queries';
-import { sql } from '../db/sql';
-import { withTimeLimit } from '../db/time-limit';
-import { narrowTo } from '../db/visibility';
-import { find, type Search } from '../features/search/find';
-import { findLists } from '../features/search/lists';
-import { matchPlainly } from '../features/search/plain';
-import { ARTISTS, LISTS, USERS, worksWith, type Source } from '../features/search/sources';
-import { findWorks, readPopular } from '../features/search/works';
-import type { Handlers, Viewer } from '../http/handler';
-import type { Services } from '../services';
+import type { Logger } from 'pino';
+import { SECOND, type Clock } from '../../clock';
+import { DatabaseFailure } from '../../db/failure';
+import type { Queries } from '../../db/queries';
+import { sql } from '../../db/sql';
+import { limitTime } from '../../db/time-limit';
+import type { Handlers } from '../../http/handler';
+import { find, type Search } from './find';
+import { findLists } from './lists';
+import { matchPlainly } from './plain';
+import { ARTISTS, LISTS, USERS, worksWith, type Source } from './sources';
+import { findWorks, readPopular } from './works';
 
-// Every statement of a narrowed database names the catalog's tables, and fails or waits when they
-// do. So the time limit is set, and the spare works are read, from outside it.
-
-const SEARCH_TIME_LIMIT = 2 * SECOND;
 const FALLBACK_TIME_LIMIT = SECOND;
 
 const LIMITED_NOTE = 'Search is limited right now. These are title matches and popular works.';
 const NO_CATALOG_NOTE = 'Some sources unavailable';
 
-type Attempt<Result> = (narrowed: Queries, whole: Queries) => Promise<Result>;
+type Attempt<Result> = (db: Queries) => Promise<Result>;
 
 const plainly =
   <Item>(source: Source, { q }: Search): Attempt<Page<Item>> =>
@@ -41,20 +36,14 @@ const notedPage = (note: string, works: Work[]): Reply<'GET /search/works'> => (
   note,
 });
 
-/** Gives a card its viewer, and narrows nothing. */
-const asViewer = (db: Queries, { id }: Viewer): Queries =>
-  createQueries((statement) => db.execute(sql`WITH viewer AS (SELECT ${id}::uuid) ${statement}`));
-
-export function searchHandlers({ db, clock, log }: Services): Handlers<typeof searchEndpoints> {
+export function searchHandlers(clock: Clock, log: Logger): Handlers<typeof searchEndpoints> {
   async function firstToAnswer<Result>(
-    call: { viewer: Viewer; query: Search },
+    call: { db: Queries; query: Search },
     [attempt, fallback, ...later]: [Attempt<Result>, ...Attempt<Result>[]],
-    timeLimit = SEARCH_TIME_LIMIT,
+    timeLimit?: number,
   ): Promise<Result> {
     try {
-      return await withTimeLimit(db, clock, timeLimit, (tx) =>
-        attempt(narrowTo(tx, call.viewer.id), tx),
-      );
+      return await attempt(limitTime(call.db, clock, timeLimit));
     } catch (error) {
       // A database that cannot be reached would only make the member wait again.
       const answered = error instanceof DatabaseFailure && error.code;
@@ -67,7 +56,7 @@ export function searchHandlers({ db, clock, log }: Services): Handlers<typeof se
 
   return {
     'GET /search/works'(call) {
-      const { query, viewer } = call;
+      const { query } = call;
       const works = worksWith(query);
       const spareWorks = { ...works, from: sql`spare_works w` };
       const popular = async (db: Queries): Promise<Work[]> => (await readPopular(db, query)).items;
@@ -79,11 +68,7 @@ export function searchHandlers({ db, clock, log }: Services): Handlers<typeof se
             ...(await popular(db)),
           ]),
         async (db) => notedPage(LIMITED_NOTE, await popular(db)),
-        async (_, whole) =>
-          notedPage(
-            NO_CATALOG_NOTE,
-            await matchPlainly(asViewer(whole, viewer), spareWorks, query.q),
-          ),
+        async (db) => notedPage(NO_CATALOG_NOTE, await matchPlainly(db, spareWorks, query.q)),
       ]);
     },
 
