@@ -21,11 +21,11 @@ const read = (db: Queries, sections: Record<string, Section>): Account['sections
 /** Privileged, since a member's comment is theirs even on a post that they may no longer see. */
 export const exportHandlers = (services: Services): Handlers<typeof exportEndpoints> => ({
   async 'GET /me/export'({ viewer, db, now }) {
-    const me = await readMe(services.db, viewer.id);
+    const me = await readMe(services.readDb, viewer.id);
     const avatar = me.avatarUrl ? await readAvatar(services, me.avatarUrl) : undefined;
     const sections = {
       ...read(db, { ...recordSections(me.id), ...peopleSections(me.id) }),
-      ...read(services.db, contributionSections(me.id)),
+      ...read(services.readDb, contributionSections(me.id)),
     };
     return {
       filename: `taste-archive-${now.toISOString().slice(0, 10)}.zip`,

@@ -16,7 +16,7 @@ export const readMe = async (db: Queries, id: string): Promise<Me> =>
   (await db.one<{ me: Me }>(sql`SELECT ${meCard} AS me FROM users u WHERE id = ${id}`)).me;
 
 export const meHandlers = (services: Services): Handlers<typeof meEndpoints> => ({
-  'GET /me': ({ viewer }) => readMe(services.db, viewer.id),
+  'GET /me': ({ viewer }) => readMe(services.readDb, viewer.id),
 
   async 'PATCH /me'({ body: edit, viewer }) {
     const { me, replacedUrl } = await services.db.transaction(async (tx) => {

@@ -67,7 +67,8 @@ test('writes that wait for a lock hold up no reader', async () => {
         SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
         HAVING count(*) >= 6`),
     );
-    expect((await member.attempt('GET /feed')).status).toBe(200);
+    for (const route of ['GET /me', 'GET /feed'])
+      expect((await member.attempt(route)).status).toBe(200);
   });
   await Promise.all(writes);
 });

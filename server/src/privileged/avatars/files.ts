@@ -36,9 +36,11 @@ export async function storeAvatar(
   return url;
 }
 
-export async function readAvatar(stores: Stores, url: string): Promise<Buffer> {
-  await stores.db.one(sql`SELECT url FROM avatars WHERE url = ${url} AND user_id IS NOT NULL`);
-  return stores.media.get(basename(url)).catch(storeFailed(stores));
+export async function readAvatar(services: Services, url: string): Promise<Buffer> {
+  await services.readDb.one(
+    sql`SELECT url FROM avatars WHERE url = ${url} AND user_id IS NOT NULL`,
+  );
+  return services.media.get(basename(url)).catch(storeFailed(services));
 }
 
 export async function requireOwnUpload(tx: Queries, userId: string, url: string): Promise<void> {

@@ -9,9 +9,12 @@ import { DECISIONS, holdReport } from './decisions';
 import { logAction, loggedActionCard } from './log';
 import { reportCard } from './report-card';
 
-export const moderationHandlers = ({ db }: Services): Handlers<typeof moderationEndpoints> => ({
+export const moderationHandlers = ({
+  db,
+  readDb,
+}: Services): Handlers<typeof moderationEndpoints> => ({
   'GET /moderation/reports': ({ query, viewer }) =>
-    readPage(narrowToModerator(db, viewer.id), {
+    readPage(narrowToModerator(readDb, viewer.id), {
       item: reportCard,
       from: sql`reports r`,
       where: sql`r.state = ${query.state}`,
@@ -27,7 +30,7 @@ export const moderationHandlers = ({ db }: Services): Handlers<typeof moderation
     }),
 
   'GET /moderation/deletions': ({ query, viewer }) =>
-    readPage(narrowToModerator(db, viewer.id), {
+    readPage(narrowToModerator(readDb, viewer.id), {
       item: sql`json_build_object(
         'user', ${userCard}, 'status', u.status, 'eraseAt', ${isoTime('u.erase_at')})`,
       from: sql`users u`,
@@ -37,7 +40,7 @@ export const moderationHandlers = ({ db }: Services): Handlers<typeof moderation
     }),
 
   'GET /moderation/log': ({ query, viewer }) =>
-    readPage(narrowToModerator(db, viewer.id), {
+    readPage(narrowToModerator(readDb, viewer.id), {
       item: loggedActionCard,
       from: sql`moderation_log m`,
       order: newestFirst('m.created_at', 'm.id'),

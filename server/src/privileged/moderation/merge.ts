@@ -60,11 +60,11 @@ async function holdRecords(tx: Queries, { duplicateId, keptId }: MergePair): Pro
   await tx.run(holdLists);
 }
 
-export const mergeHandlers = ({ db, bulkDb }: Services): Handlers<typeof mergeEndpoints> => ({
+export const mergeHandlers = ({ readDb, bulkDb }: Services): Handlers<typeof mergeEndpoints> => ({
   async 'GET /moderation/merges/preview'({ query: pair, viewer }) {
-    await readPair(db, pair);
+    await readPair(readDb, pair);
     const ofDuplicate = sql`work_id = ${pair.duplicateId}`;
-    return narrowToModerator(db, viewer.id).one(sql`
+    return narrowToModerator(readDb, viewer.id).one(sql`
       SELECT ${workById(sql`${pair.duplicateId}`)} AS duplicate, ${workById(sql`${pair.keptId}`)} AS kept,
         json_build_object(
           'posts', (SELECT count(*) FROM posts WHERE ${ofDuplicate}),
