@@ -67,7 +67,7 @@ const NARROWED_TABLES = {
       SELECT count(*) FROM comments c WHERE post_id = p.id AND ${COMMENT_IS_SHOWN}
         AND ${outside(`ARRAY(${partedFrom('p.author_id')} ORDER BY id)`, 'c.author_id')}
     ) AS comment_count
-    FROM posts p WHERE (published OR author_id = $0) AND ${seen('author_id')}`),
+    FROM posts p WHERE author_id = $0 OR published AND ${seen('author_id')}`),
 
   likes: inline(`SELECT * FROM likes WHERE ${seen('user_id')}`),
 

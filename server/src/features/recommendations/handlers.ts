@@ -34,12 +34,12 @@ async function recommend(db: Queries, type: WorkType | undefined, now: Date): Pr
   if (row.length < ROW_LENGTH) row = fillUp(row, await readPopular(db, typesOf(type), now));
 
   const typical = [...signals.works, ...picks].map(({ id }) => id);
-  return {
-    basis,
-    works: await readCards(db, row),
-    lists: await readFittingLists(db, typical),
-    users: await readSuggestedPeople(db, typical, signals),
-  };
+  const [works, lists, users] = await Promise.all([
+    readCards(db, row),
+    readFittingLists(db, typical),
+    readSuggestedPeople(db, typical, signals),
+  ]);
+  return { basis, works, lists, users };
 }
 
 export const recommendationHandlers = (

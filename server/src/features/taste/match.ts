@@ -7,14 +7,18 @@ import { latestRatings } from '../records/ratings';
 const publicRatings = (memberId: Sql | string): Sql => latestRatings(memberId, sql`published`);
 
 /**
- * `work_id, theirs, yours` for each work that a member has rated. The viewer's ratings are a map,
- * since a join that is planned for two short histories takes seconds on two long ones.
+ * `work_id, theirs, yours` for each work that a member has rated. The viewer's ratings are found by
+ * binary search, since a join that is planned for two short histories takes seconds on two long ones.
  */
 export const ratingsBesideYours = (memberId: Sql | string): Sql => sql`(
-  SELECT work_id, rating AS theirs, (
-    (SELECT jsonb_object_agg(work_id, rating) FROM ${publicRatings(VIEWER)} own) -> work_id::text
-  )::real AS yours
-  FROM ${publicRatings(memberId)} rated OFFSET 0)`;
+  WITH own AS MATERIALIZED (
+    SELECT array_agg(work_id) AS ids, array_agg(rating) AS ratings FROM ${publicRatings(VIEWER)} sorted)
+  SELECT work_id, rating AS theirs,
+    CASE WHEN (SELECT ids FROM own)[place] = work_id THEN (SELECT ratings FROM own)[place] END AS yours
+  FROM (
+    SELECT *, width_bucket(work_id, (SELECT ids FROM own)) AS place
+    FROM ${publicRatings(memberId)} rated OFFSET 0) placed
+  OFFSET 0)`;
 
 /**
  * `member_id, similarity, match` for each of an array of members: the cosine between their
