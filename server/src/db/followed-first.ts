@@ -42,8 +42,9 @@ export const followedRows = (rows: Sql, manyFollows: Sql, oneByOne: Sql): Sql =>
   SELECT * FROM (${oneByOne}) r WHERE NOT (TABLE recent_suffice)`;
 
 // OFFSET 0 has a member's few rows looked up, and not sought along the order of all the others.
+// BETWEEN has that done in the work's part of an index, and not on another page for each member.
 const rowsOf = (memberId: Sql, rows: Sql): Sql =>
-  sql`SELECT * FROM (${rows}) r WHERE member_id = ${memberId} OFFSET 0`;
+  sql`SELECT * FROM (${rows}) r WHERE member_id BETWEEN ${memberId} AND ${memberId} OFFSET 0`;
 
 const MANY_FOLLOWS = sql`400`;
 

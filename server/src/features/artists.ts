@@ -35,6 +35,6 @@ export const artistHandlers: Handlers<typeof artistEndpoints> = {
 
   async 'GET /artists/:id/archivers'({ params, query, db }) {
     const id = await findArtistId(db, params.id);
-    return readArchivers(db, sql`e.artist_id = ${id} AND e.target_id = ${id}`, query.cursor);
+    return readArchivers(db, sql`e.artist_id = ${id}`, query.cursor);
   },
 };

@@ -55,7 +55,7 @@ export const workHandlers: Handlers<typeof workEndpoints> = {
 
   async 'GET /works/:id/archivers'({ params, query, db }) {
     const id = await findWorkId(db, params.id);
-    return readArchivers(db, sql`e.work_id = ${id} AND e.target_id = ${id}`, query.cursor);
+    return readArchivers(db, sql`e.work_id = ${id}`, query.cursor);
   },
 
   'GET /works/:id/lists': async ({ params, query, db }) =>

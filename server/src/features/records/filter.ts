@@ -23,8 +23,8 @@ const isInGenre = (genre: string): Sql =>
 export function workMatches({ type, genre, decade, artistId }: RecordFilter): Sql {
   const credited = sql`r.target_id IN (SELECT work_id FROM credits WHERE artist_id = ${artistId})`;
   const described = sql`(
-    SELECT ${when(type, sql`w.type = ${type}`)} AND ${when(decade, sql`${releaseDecade} = ${decade}`)}
-    FROM works w WHERE w.id = r.target_id)`;
+    SELECT true FROM works w WHERE w.id = r.target_id
+      AND ${when(type, sql`w.type = ${type}`)} AND ${when(decade, sql`${releaseDecade} = ${decade}`)})`;
   return sql`${when(artistId, credited)} AND ${genre === undefined ? sql`true` : isInGenre(genre)}
     AND ${when(type ?? decade, described)}`;
 }

@@ -32,7 +32,11 @@ export async function findIds(
   if (!query.key) return [];
   const best = await rank(db, source, query, { limit: FIRST_PAGE_CANDIDATES, mayLoosen });
   if (best.complete || (offset === 0 && best.ids.length > PAGE_SIZE)) return best.ids;
-  const all = await rank(db, source, query, { limit: MOST_RESULTS, mayLoosen });
+  // For so many, the popularity that the index holds is exact enough.
+  const all = await rank(db, { ...source, popularity: undefined }, query, {
+    limit: MOST_RESULTS,
+    mayLoosen,
+  });
   return [...new Set([...best.ids.slice(0, PAGE_SIZE), ...all.ids])];
 }
 
