@@ -33,6 +33,7 @@ catalogCommand
         read: () => readCatalogFiles(file),
         origin: 'operator',
         onProgress: progressPrinter(),
+        indexDb: bulkDb,
       });
       console.log(`Works: ${describe(works)}.\nArtists with a line: ${describe(artists)}.`);
     }),

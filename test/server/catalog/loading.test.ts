@@ -28,7 +28,12 @@ async function fileOf(content, name = 'works.jsonl') {
 }
 
 const load = (path, db = world.db, onProgress?) =>
-  loadCatalog(db, { read: () => readCatalogFiles(path), origin: 'operator', onProgress });
+  loadCatalog(db, {
+    read: () => readCatalogFiles(path),
+    origin: 'operator',
+    onProgress,
+    indexDb: db,
+  });
 
 test('the admin command loads a .gz file, and shows its progress and totals', async () => {
   const path = await fileOf(
@@ -39,6 +44,10 @@ test('the admin command loads a .gz file, and shows its progress and totals', as
   const { stdout } = await execa({ env })`npm run admin -- catalog load ${path}`;
   expect(stdout).toContain('Writing: 2 of 2 lines');
   expect(stdout).toContain('Works: 2 added, 0 updated, 0 unchanged.');
+  const found = await (
+    await world.member()
+  ).readAll('GET /search/works', { query: { q: 'harbuor' } });
+  expect(found).toHaveLength(2);
 });
 
 test('a byte-order mark, CRLF, blank lines, unknown fields and no last line break are all fine', async () => {
@@ -79,7 +88,8 @@ test('a file that is missing or cut short is named', async () => {
 });
 
 test('a failure while one batch is written and the next is under way leaves nothing', async () => {
-  const before = await countWorks();
+  const countNames = () => world.db.one(sql`SELECT count(*) FROM search_names`);
+  const [before, names] = [await countWorks(), await countNames()];
   const path = await fileOf(
     Array.from({ length: BATCH_SIZE + 1 }, (_, n) => line(`${n}`)).join(''),
   );
@@ -88,6 +98,7 @@ test('a failure while one batch is written and the next is under way leaves noth
   });
   await expect(failure).rejects.toThrow('Interrupted');
   expect(await countWorks()).toBe(before);
+  expect(await countNames()).toEqual(names);
 });
 
 test('no step of a load compares each line with every stored credit', async () => {

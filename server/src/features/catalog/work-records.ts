@@ -84,7 +84,7 @@ export const readWorks = (db: Queries, ids: string[]): Promise<WorkRecord[]> =>
     FROM works w WHERE id = ANY (${ids})`);
 
 /** Adds or replaces works, with everything that is derived from them. A merged or hidden one stays so. */
-export async function saveWorks(tx: Queries, works: WorkRecord[]): Promise<void> {
+export async function saveWorks(tx: Queries, works: WorkRecord[], indexTx = tx): Promise<void> {
   if (!works.length) return;
   const ids = idsOf(works);
   const rows = works.map(({ credits, ...work }) => ({
@@ -122,9 +122,9 @@ export async function saveWorks(tx: Queries, works: WorkRecord[]): Promise<void>
   await tx.run(sql`
     INSERT INTO credits SELECT * FROM json_populate_recordset(NULL::credits, ${JSON.stringify(credits)})`);
   await saveKeys(tx, 'work', works, workKeysOf);
-  await indexWorks(tx, ids);
+  await indexWorks(tx, ids, indexTx);
 }
 
 /** For when one of their artists has been renamed. */
-export const refreshWorks = async (tx: Queries, ids: string[]): Promise<void> =>
-  saveWorks(tx, await readWorks(tx, ids));
+export const refreshWorks = async (tx: Queries, ids: string[], indexTx = tx): Promise<void> =>
+  saveWorks(tx, await readWorks(tx, ids), indexTx);

@@ -6,7 +6,7 @@ import { LISTS } from './sources';
 import { learnWords } from './spelling';
 import { KINDS, type Kind } from './terms';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 2000;
 
 const OTHER_NAMES_OF_CREATORS = sql`(
   SELECT string_agg(
@@ -40,13 +40,15 @@ const ENTRIES: Record<Kind, Sql> = {
     FROM users WHERE id = wanted AND handle IS NOT NULL`,
 };
 
-async function indexBatch(tx: Queries, kind: Kind, ids: readonly string[]): Promise<void> {
-  // OFFSET 0 has each looked up by its id, whatever the statistics say in the middle of a load.
-  const each = (select: Sql): Sql =>
-    sql`SELECT found.* FROM unnest(${ids}::uuid[]) wanted, LATERAL (${select} OFFSET 0) found`;
+// OFFSET 0 has each looked up by its id, whatever the statistics say in the middle of a load.
+const readEntries = async (tx: Queries, kind: Kind, ids: string[]): Promise<Entry[]> =>
+  (
+    await tx.one<{ entries: Entry[] }>(sql`
+      SELECT coalesce(json_agg(found), '[]') AS entries
+      FROM unnest(${ids}::uuid[]) wanted, LATERAL (${ENTRIES[kind]} OFFSET 0) found`)
+  ).entries;
 
-  await tx.run(sql`SELECT unindex(${ids})`);
-  const entries = await tx.all<Entry>(each(ENTRIES[kind]));
+async function addEntries(tx: Queries, kind: Kind, entries: Entry[]): Promise<void> {
   const described = entries.map((entry) => ({
     ...describe(kind, entry),
     ownerId: entry.fromCatalog ? null : entry.id,
@@ -59,20 +61,26 @@ async function indexBatch(tx: Queries, kind: Kind, ids: readonly string[]): Prom
       id uuid, popularity real, is_main boolean, key text, name text, shorthand text, about text,
       terms text)`);
   await learnWords(tx, described);
-  if (kind === 'work') {
+  const genres = entries.flatMap(({ id, popularity, type, genres = [] }) =>
+    genres.map((genre) => ({ work_id: id, popularity, genre, type })),
+  );
+  if (genres.length) {
     await tx.run(sql`
-      INSERT INTO search_genres (work_id, popularity, type, genre)
-      ${each(sql`SELECT id, popularity, type, unnest(genres) FROM works WHERE id = wanted`)}`);
+      INSERT INTO search_genres
+      SELECT * FROM json_populate_recordset(NULL::search_genres, ${JSON.stringify(genres)})`);
   }
 }
 
 const indexer =
   (kind: Kind) =>
-  async (tx: Queries, ids: readonly string[]): Promise<void> => {
+  async (tx: Queries, ids: readonly string[], indexTx = tx): Promise<void> => {
     if (!ids.length) return;
-    for (const batch of chunk(uniq(ids), BATCH_SIZE)) await indexBatch(tx, kind, batch);
+    for (const batch of chunk(uniq(ids), BATCH_SIZE)) {
+      await indexTx.run(sql`SELECT unindex(${batch})`);
+      await addEntries(indexTx, kind, await readEntries(tx, kind, batch));
+    }
     // New terms wait in an unsorted list, which every search would have to read through.
-    await tx.run(sql`
+    await indexTx.run(sql`
       SELECT gin_clean_pending_list('search_names_by_term'),
         gin_clean_pending_list('search_words_by_deletion')`);
   };

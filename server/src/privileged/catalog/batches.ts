@@ -3,7 +3,7 @@ import { createQueries, type Queries } from '../../db/queries';
 import { raw, sql, type Sql } from '../../db/sql';
 
 export const BATCH_SIZE = 2000;
-const BATCHES_AT_ONCE = 2;
+const BATCHES_AT_ONCE = 3;
 
 export async function* inBatches<Item>(
   items: AsyncIterable<Item> | Iterable<Item>,
@@ -26,7 +26,7 @@ export async function* readBatches<Row>(tx: Queries, select: Sql): AsyncGenerato
   await tx.run(sql`CLOSE batches`);
 }
 
-/** Node prepares one batch while PostgreSQL writes another. Their transaction must be `queued`. */
+/** Node prepares one batch while PostgreSQL writes another. Their transaction must be queued. */
 export const overlap = <Batch>(
   batches: AsyncIterable<Batch>,
   handle: (batch: Batch) => Promise<void>,
@@ -36,7 +36,7 @@ export const overlap = <Batch>(
  * Lets several tasks use one transaction, a statement at a time. Once `work` has failed, a task
  * that is still running gets no further, so nothing is written after the rollback.
  */
-export async function queued<Result>(
+async function queued<Result>(
   tx: Queries,
   work: (tx: Queries) => Promise<Result>,
 ): Promise<Result> {
@@ -56,3 +56,8 @@ export async function queued<Result>(
     await Promise.allSettled([last]);
   }
 }
+
+export const inQueuedTransaction = <Result>(
+  db: Queries,
+  work: (tx: Queries) => Promise<Result>,
+): Promise<Result> => db.transaction((tx) => queued(tx, work));

@@ -19,16 +19,16 @@ export async function noteTouchedArtists(tx: Queries, ids: string[]): Promise<vo
 }
 
 /** A work shows its creators' names, and search ranks an artist by their works. */
-export async function finish(tx: Queries): Promise<void> {
+export async function finish(tx: Queries, indexTx: Queries): Promise<void> {
   // No join: with a scan that it has been told to avoid, the planner finds every order of joins as good.
   const worksOfRenamed = sql`
     SELECT DISTINCT unnest(ARRAY(SELECT work_id FROM credits WHERE artist_id = former.id)) AS id
     FROM former_names former WHERE name <> (SELECT name FROM artists WHERE id = former.id)`;
   const touched = sql`SELECT DISTINCT id FROM touched_artists ORDER BY id`;
   await overlap(readBatches<{ id: string }>(tx, worksOfRenamed), (works) =>
-    refreshWorks(tx, idsOf(works)),
+    refreshWorks(tx, idsOf(works), indexTx),
   );
   await overlap(readBatches<{ id: string }>(tx, touched), (artists) =>
-    indexArtists(tx, idsOf(artists)),
+    indexArtists(tx, idsOf(artists), indexTx),
   );
 }

@@ -1,7 +1,7 @@
 import { takeTurn } from '../../db/locks';
 import type { Queries } from '../../db/queries';
 import { sql } from '../../db/sql';
-import { BATCH_SIZE, queued } from './batches';
+import { BATCH_SIZE, inQueuedTransaction } from './batches';
 import { finish, noteArtistNames } from './finish';
 import type { Entry } from './line';
 import { matchLines } from './match';
@@ -27,12 +27,15 @@ export interface Load {
   read: () => AsyncIterable<Entry> | Iterable<Entry>;
   origin: Origin;
   onProgress?: (progress: Progress) => void;
+  /** Has another core write the search index, in a transaction that commits just before the load's. */
+  indexDb?: Queries;
 }
 
 export const waitForOtherLoads = (tx: Queries): Promise<void> => takeTurn(tx, 'catalog load');
 
 async function runSteps(
   tx: Queries,
+  indexTx: Queries,
   { read, origin, onProgress = () => {} }: Load,
 ): Promise<Summary> {
   await waitForOtherLoads(tx);
@@ -46,14 +49,18 @@ async function runSteps(
   onProgress({ step: 'Matching artists' });
   await matchLines(tx, 'artist');
   await noteArtistNames(tx);
-  const artists = await withoutScans(tx, () => writeLines(tx, artistWriter, origin, onWritten));
+  const artists = await withoutScans([tx, indexTx], () =>
+    writeLines(tx, artistWriter, origin, onWritten),
+  );
 
   onProgress({ step: 'Matching works' });
   await matchLines(tx, 'work');
-  const works = await withoutScans(tx, () => writeLines(tx, workWriter, origin, onWritten));
+  const works = await withoutScans([tx, indexTx], () =>
+    writeLines(tx, workWriter(indexTx), origin, onWritten),
+  );
 
   onProgress({ step: 'Finishing' });
-  await withoutScans(tx, () => finish(tx));
+  await withoutScans([tx, indexTx], () => finish(tx, indexTx));
   if (total > BATCH_SIZE) await tx.run(sql`ANALYZE works, artists, credits`);
   return { works, artists };
 }
@@ -63,4 +70,6 @@ async function runSteps(
  * artist, so members can go on reading and recording them meanwhile.
  */
 export const loadCatalog = (bulkDb: Queries, load: Load): Promise<Summary> =>
-  bulkDb.transaction((tx) => queued(tx, (queue) => runSteps(queue, load)));
+  inQueuedTransaction(bulkDb, (tx) =>
+    inQueuedTransaction(load.indexDb ?? tx, (indexTx) => runSteps(tx, indexTx, load)),
+  );

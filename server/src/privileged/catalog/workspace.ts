@@ -33,11 +33,11 @@ const allowScans = (allowed: boolean): Sql => sql`
 
 /** Tables outgrow their statistics during a load, and a scan for every batch would be quadratic. */
 export async function withoutScans<Result>(
-  tx: Queries,
+  transactions: Queries[],
   write: () => Promise<Result>,
 ): Promise<Result> {
-  await tx.run(allowScans(false));
+  for (const tx of transactions) await tx.run(allowScans(false));
   const result = await write();
-  await tx.run(allowScans(true));
+  for (const tx of transactions) await tx.run(allowScans(true));
   return result;
 }

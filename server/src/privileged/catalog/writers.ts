@@ -1,3 +1,4 @@
+import type { Queries } from '../../db/queries';
 import {
   newArtist,
   readArtists,
@@ -29,7 +30,7 @@ export const artistWriter: Writer<ArtistLine, ArtistRecord> = {
   },
 };
 
-export const workWriter: Writer<WorkLine, WorkRecord> = {
+export const workWriter = (indexTx: Queries): Writer<WorkLine, WorkRecord> => ({
   kind: 'work',
   read: readWorks,
   create: ({ type, title }) => newWork(type, title, 'bundled'),
@@ -44,10 +45,10 @@ export const workWriter: Writer<WorkLine, WorkRecord> = {
     return resolved.map(({ change, credits }) => updatedWork(change, credits));
   },
   async save(tx, works) {
-    await saveWorks(tx, works);
+    await saveWorks(tx, works, indexTx);
     await noteTouchedArtists(
       tx,
       works.flatMap(({ credits }) => credits.map(({ artistId }) => artistId)),
     );
   },
-};
+});
