@@ -2,15 +2,13 @@ import pg from 'pg';
 import { MINUTE, SECOND } from '../clock';
 import { DatabaseFailure } from './failure';
 import { createQueries, type Execute, type Queries } from './queries';
-import { sql } from './sql';
+import { transactionOn } from './transaction';
 
 /** Sees every row. Features get one that is narrowed to their viewer: see visibility.ts. */
 export interface Database extends Queries {
-  /** For libraries that take a pool: migrations, the job queue, COPY. */
+  /** For libraries that take a pool: migrations and the job queue. */
   pool: pg.Pool;
   url: string;
-  /** Keeps `work` on one connection, for locks and settings that outlast a transaction. */
-  session<Result>(work: (session: Queries) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
   /** Closes without waiting: running statements fail, as do all later ones. */
   sever(): void;
@@ -48,8 +46,6 @@ const POOLS = {
   },
 } satisfies Record<string, pg.PoolConfig>;
 
-const DEADLOCK = '40P01';
-const DEADLOCK_RETRIES = 3;
 const DATE_ARRAY: number = 1182;
 const TEXT_ARRAY: number = 1009;
 
@@ -113,27 +109,18 @@ export function connect(url: string, purpose: keyof typeof POOLS): Database {
     }
   }
 
-  const transaction: Queries['transaction'] = (work) =>
-    withConnection(async (execute) => {
-      for (let retries = DEADLOCK_RETRIES; ; retries--) {
-        await execute(sql`BEGIN`);
-        try {
-          const result = await work(createQueries(execute));
-          await execute(sql`COMMIT`);
-          return result;
-        } catch (error) {
-          await execute(sql`ROLLBACK`);
-          if (!(error instanceof DatabaseFailure && error.code === DEADLOCK && retries))
-            throw error;
-        }
-      }
-    });
+  const session: Queries['session'] = (work) =>
+    withConnection((execute) =>
+      work(createQueries(execute, { transaction: transactionOn(execute) })),
+    );
 
   return {
-    ...createQueries((statement) => withConnection((execute) => execute(statement)), transaction),
+    ...createQueries((statement) => withConnection((execute) => execute(statement)), {
+      session,
+      transaction: (work) => session((held) => held.transaction(work)),
+    }),
     pool,
     url,
-    session: (work) => withConnection((execute) => work(createQueries(execute))),
     close: () => pool.end(),
     sever() {
       void pool.end();

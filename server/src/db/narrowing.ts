@@ -24,7 +24,10 @@ export function narrowing(expressions: Expressions): (db: Queries, viewerId: str
   const narrowed = (db: Queries, viewerId: string): Queries =>
     createQueries(
       ({ text, values }) => db.execute({ text: narrow(text), values: [viewerId, ...values] }),
-      (work) => db.transaction((tx) => work(narrowed(tx, viewerId))),
+      {
+        transaction: (work) => db.transaction((tx) => work(narrowed(tx, viewerId))),
+        session: (work) => db.session((session) => work(narrowed(session, viewerId))),
+      },
     );
   return narrowed;
 }

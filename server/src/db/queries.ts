@@ -17,9 +17,14 @@ export interface Queries {
   run(statement: Sql): Promise<number>;
   /** `work` runs again after a deadlock. Inside a transaction, it joins that one. */
   transaction<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result>;
+  /** Keeps `work` on one connection, which it waits for once. Locks and settings stay on it. */
+  session<Result>(work: (session: Queries) => Promise<Result>): Promise<Result>;
 }
 
-export function createQueries(execute: Execute, transaction?: Queries['transaction']): Queries {
+export function createQueries(
+  execute: Execute,
+  scopes?: Partial<Pick<Queries, 'transaction' | 'session'>>,
+): Queries {
   const queries: Queries = {
     execute,
     all: async <Row>(statement: Sql) => (await execute(statement)).rows as Row[],
@@ -30,7 +35,9 @@ export function createQueries(execute: Execute, transaction?: Queries['transacti
       return row;
     },
     run: async (statement) => (await execute(statement)).rowCount ?? 0,
-    transaction: transaction ?? ((work) => work(queries)),
+    transaction: (work) => work(queries),
+    session: (work) => work(queries),
+    ...scopes,
   };
   return queries;
 }

@@ -184,7 +184,7 @@ function runFailing(name, payload, fails) {
     createQueries(
       (statement) =>
         fails(statement) ? Promise.reject(new Error('cut off')) : db.execute(statement),
-      (work) => db.transaction((tx) => work(failing(tx))),
+      { transaction: (work) => db.transaction((tx) => work(failing(tx))) },
     );
   return JOBS[name].run({ ...world.services, bulkDb: failing(world.db) }, payload).then(
     () => true,

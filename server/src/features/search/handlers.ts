@@ -43,7 +43,8 @@ export function searchHandlers(clock: Clock, log: Logger): Handlers<typeof searc
     timeLimit?: number,
   ): Promise<Result> {
     try {
-      return await attempt(limitTime(call.db, clock, timeLimit));
+      // On a busy server, queueing for each statement would use up the time, and fallbacks add load.
+      return await call.db.session((db) => attempt(limitTime(db, clock, timeLimit)));
     } catch (error) {
       // A database that cannot be reached would only make the member wait again.
       const answered = error instanceof DatabaseFailure && error.code;

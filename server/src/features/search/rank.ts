@@ -57,10 +57,10 @@ export async function rank(
   });
 
   async function attemptCorrected(corrected: Query): Promise<void> {
-    const slips = [...corrected.corrections.keys()];
-    if (!slips.length) return;
+    const slips = [...corrected.corrections];
+    if (!slips.some(([, words]) => words.length)) return;
     const [bestAsTyped] = matches;
-    if (!bestAsTyped && slips.every(({ length }) => length >= LONG_WORD))
+    if (!bestAsTyped && slips.every(([slip]) => slip.length >= LONG_WORD))
       return attempt(corrected, byWholeName, byWords);
 
     await attempt(corrected, byWholeName);

@@ -61,9 +61,10 @@ export async function readCorrections(
     ), ' ') AS near
     FROM (
       SELECT * FROM unnest(${words}::text[]) suspect ORDER BY ${isCleared} FETCH FIRST ROW WITH TIES) s`);
-  const corrections = rows.map(
-    ({ suspect, near }) =>
-      [suspect, uniq(split(near)).filter((word) => oneSlipApart(suspect, word))] as const,
+  return new Map(
+    rows.map(({ suspect, near }) => [
+      suspect,
+      uniq(split(near)).filter((word) => oneSlipApart(suspect, word)),
+    ]),
   );
-  return new Map(corrections.filter(([, { length }]) => length));
 }
