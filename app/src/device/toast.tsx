@@ -1,15 +1,9 @@
 import { createContext, use, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, Pressable, Text, type TextStyle } from 'react-native';
-import { toast } from 'sonner-native';
+import { AccessibilityInfo, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
+import { toast, Toaster as Sonner } from 'sonner-native';
+import { WITH_ACTION_MS, type ToastAction, type ToasterProps } from './toast-options';
 
-const WITH_ACTION_MS = 8000;
-
-interface ToastAction {
-  label: string;
-  onPress: () => unknown;
-}
-
-export const ToastActionStyle = createContext<TextStyle>({});
+const ActionStyle = createContext<ToasterProps['look']['action'] | undefined>(undefined);
 
 /** The library's own button has no role. */
 function ActionButton({ id, label, onPress }: ToastAction & { id: string }): ReactNode {
@@ -19,7 +13,7 @@ function ActionButton({ id, label, onPress }: ToastAction & { id: string }): Rea
   }
   return (
     <Pressable role="button" onPress={press}>
-      <Text style={use(ToastActionStyle)}>{label}</Text>
+      <Text style={use(ActionStyle)}>{label}</Text>
     </Pressable>
   );
 }
@@ -36,3 +30,28 @@ export function showToast(message: string, action?: ToastAction): void {
 }
 
 export const clearToasts = (): void => void toast.dismiss();
+
+export function Toaster({ look, ...placing }: ToasterProps): ReactNode {
+  return (
+    <View aria-live="polite" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <ActionStyle value={look.action}>
+        <Sonner
+          {...placing}
+          icons={{ info: <></> }}
+          toastOptions={{
+            style: look.box,
+            textContainerStyle: styles.line,
+            titleStyle: { ...look.message, flex: 1 },
+            buttonsStyle: styles.buttons,
+          }}
+        />
+      </ActionStyle>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { maxWidth: 480, marginHorizontal: 'auto', pointerEvents: 'box-none' },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  buttons: { marginTop: 0 },
+});

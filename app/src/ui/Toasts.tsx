@@ -1,44 +1,35 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { FadeIn, FadeOut } from 'react-native-reanimated';
-import { Toaster, type ToastPosition } from 'sonner-native';
-import { ToastActionStyle } from '@/device/toast';
+import { Toaster } from '@/device/toast';
+import type { ToasterProps } from '@/device/toast-options';
 import { useColors } from './theme';
 import { radius, space, TARGET, TYPE } from './tokens';
 
 const ABOVE_TAB_BAR = 72;
-// The library's own animations do not run on the web.
-const FADE = { enter: FadeIn.duration(150), exit: FadeOut.duration(150) };
 
-const ACTION = { ...TYPE.label, padding: space.m, textDecorationLine: 'underline' } as const;
-
-export function Toasts({ position }: { position: ToastPosition }): ReactNode {
+export function Toasts({ position }: Pick<ToasterProps, 'position'>): ReactNode {
   const colors = useColors();
+  const message = { color: colors.background, fontSize: TYPE.body.fontSize };
   return (
-    <View aria-live="polite" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <ToastActionStyle value={{ ...ACTION, color: colors.background }}>
-        <Toaster
-          position={position}
-          offset={position === 'bottom-center' ? ABOVE_TAB_BAR : space.l}
-          visibleToasts={2}
-          animation={FADE}
-          icons={{ info: <></> }}
-          toastOptions={{
-            style: {
-              paddingVertical: space.xs,
-              borderRadius: radius.control,
-              backgroundColor: colors.ink,
-            },
-            textContainerStyle: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET },
-            titleStyle: { ...TYPE.body, flex: 1, fontWeight: '400', color: colors.background },
-            buttonsStyle: { marginTop: 0 },
-          }}
-        />
-      </ToastActionStyle>
-    </View>
+    <Toaster
+      position={position}
+      offset={position === 'bottom-center' ? ABOVE_TAB_BAR : space.l}
+      visibleToasts={2}
+      look={{
+        box: {
+          minHeight: TARGET + 2 * space.xs,
+          paddingBlock: space.xs,
+          borderRadius: radius.control,
+          backgroundColor: colors.ink,
+        },
+        message,
+        action: {
+          ...message,
+          fontWeight: '600',
+          minHeight: TARGET,
+          padding: space.m,
+          textDecorationLine: 'underline',
+        },
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  layer: { maxWidth: 480, marginHorizontal: 'auto', pointerEvents: 'box-none' },
-});

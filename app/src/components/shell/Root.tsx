@@ -13,10 +13,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '@/data/cache';
 import { restoreSession, sessionAtom } from '@/data/session';
 import { SWAPS_FONTS } from '@/device/fonts';
+import { GestureRoot } from '@/device/gestures';
 import { keepOfflineCopy } from '@/device/offline-copy';
 import { watchDevice } from '@/device/watch-device';
 import { SheetHost } from '@/ui/sheets/SheetHost';
@@ -52,7 +52,7 @@ export function Root(): ReactNode {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SchemeContext value={scheme}>
         <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
           <QueryClientProvider client={queryClient}>
@@ -62,6 +62,6 @@ export function Root(): ReactNode {
           </QueryClientProvider>
         </ThemeProvider>
       </SchemeContext>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,8 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useRef, useState, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { tick } from '@/device/haptics';
+import { Draggable } from '@/device/gestures';
 import { TAPS_WITH_KEYBOARD_OPEN } from '@/device/keys';
 import { Icon } from '../Icon';
 import { GripVerticalIcon } from '../icons';
@@ -36,27 +35,19 @@ export function ReorderList<Item>({
   const lifted = move && items[move.from];
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactNode {
-    const pan = Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .onStart(() => {
-        tick();
-        drag.lift(index);
-      })
-      .onUpdate(({ translationY }) => drag.carry(translationY))
-      .onEnd((_, finished) => {
-        const made = drag.drop();
-        if (finished && made && made.to !== made.from) onMove(item, made.to);
-      });
+    function drop(finished: boolean): void {
+      const made = drag.drop();
+      if (finished && made && made.to !== made.from) onMove(item, made.to);
+    }
     const isTarget = move?.to === index && move.from !== index;
     return (
       <View style={[styles.row, { height: rowHeight }, move?.from === index && styles.vacated]}>
         {render(item, index)}
-        <GestureDetector gesture={pan}>
+        <Draggable onLift={() => drag.lift(index)} onCarry={drag.carry} onDrop={drop}>
           <View testID="drag-handle" collapsable={false} style={styles.handle}>
             <Icon glyph={GripVerticalIcon} tone="muted" />
           </View>
-        </GestureDetector>
+        </Draggable>
         {isTarget && (
           <View style={[styles.target, move.to < move.from ? styles.above : styles.below]} />
         )}

@@ -1,6 +1,7 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useMemo, useState, type RefObject } from 'react';
 import { Animated } from 'react-native';
+import { tick } from '@/device/haptics';
 
 const EDGE = 56;
 /** Points a frame, for each point that the row is held past the edge. */
@@ -64,6 +65,7 @@ function createDrag(
   return {
     top,
     lift(index) {
+      tick();
       heldAt = liftedAt = headerHeight + index * rowHeight - (list.current?.getState().scroll ?? 0);
       top.setValue(heldAt);
       show((move = { from: index, to: index }));
