@@ -1,23 +1,17 @@
-import { ApiError, type Route } from '@taste-archive/contract';
+import type { Route } from '@taste-archive/contract';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { showToast } from '@/device/toast';
 
 const SECOND = 1000;
-
-const codeOf = (error: Error | null): string | undefined =>
-  error instanceof ApiError ? error.code : undefined;
-
-export const isGone = (error: Error | null): boolean =>
-  codeOf(error) === 'not_found' || codeOf(error) === 'forbidden';
 
 export const queryClient = new QueryClient({
   // The client has already retried what is worth retrying.
   defaultOptions: { queries: { retry: false, staleTime: 10 * SECOND, gcTime: 24 * 3600 * SECOND } },
   queryCache: new QueryCache({
     onError(error, query) {
-      // What was deleted, hidden or blocked must not live on in the cache.
-      if (isGone(error)) query.setState({ data: undefined });
-      else if (query.state.data !== undefined && codeOf(error) !== 'unauthorized')
+      // What is gone must not live on in the cache.
+      if (error.isGone) query.setState({ data: undefined });
+      else if (query.state.data !== undefined && error.code !== 'unauthorized')
         showToast(error.message);
     },
   }),

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { isGone, queryClient } from './cache';
+import { queryClient } from './cache';
 
 // A post, work or person can stand in many cached replies. These reach every copy.
 
@@ -26,7 +26,7 @@ export function subjectOf<Card extends object>(
   params: { id: string } | { handle: string },
   field: keyof Card & string,
 ): Card | undefined {
-  if (data || isGone(error)) return data;
+  if (data || error?.isGone) return data;
   const replies = queryClient
     .getQueryCache()
     .getAll()

@@ -1,11 +1,8 @@
 import {
-  ApiError,
   endpoints,
-  ErrorReply,
   locate,
   type Endpoint,
   type Endpoints,
-  type ErrorCode,
   type Input,
   type Reply,
   type Route,
@@ -13,6 +10,7 @@ import {
 import { ofetch, type FetchError } from 'ofetch';
 import type { PickedFile } from '@/device/pick-document';
 import { SERVER_URL } from '@/device/server-address';
+import { toRequestError } from './request-error';
 import { currentToken, endSession } from './session';
 
 const TIMEOUT_MS = 20_000;
@@ -28,20 +26,6 @@ export type InputArgument<R extends Route> =
   object extends Input<R> ? [input?: Input<R>] : [input: Input<R>];
 
 type Received<R extends Route> = Endpoints[R] extends { download: string } ? ArrayBuffer : Reply<R>;
-
-/** For a refusal that is not read as our JSON: a proxy's, or that of a download. */
-const CODES_BY_STATUS: Record<number, ErrorCode> = {
-  401: 'unauthorized',
-  413: 'too_large',
-  429: 'rate_limited',
-};
-
-function toApiError({ data, status = 0 }: FetchError): ApiError {
-  const { data: reply } = ErrorReply.safeParse(data);
-  return reply
-    ? new ApiError(reply.error, reply)
-    : new ApiError(CODES_BY_STATUS[status] ?? 'unavailable');
-}
 
 export async function api<R extends Route>(
   route: R,
@@ -66,7 +50,7 @@ export async function api<R extends Route>(
       retryStatusCodes: [500, 502, 503, 504],
     })) as Received<R>;
   } catch (failure) {
-    const error = toApiError(failure as FetchError);
+    const error = toRequestError(failure as FetchError);
     if (error.code === 'unauthorized' && token && token === currentToken())
       await endSession('refused');
     throw error;

@@ -1,7 +1,8 @@
-import type { ApiError, Route } from '@taste-archive/contract';
+import type { Route } from '@taste-archive/contract';
 import { explainOffline, isOnline } from '@/device/online';
 import { showToast } from '@/device/toast';
-import { isGone, queryClient, refresh } from './cache';
+import { queryClient, refresh } from './cache';
+import type { RequestError } from './request-error';
 
 export type Outcome<Reply = unknown> = Promise<
   { ok: true; reply: Reply } | { ok: false; fields?: Record<string, string> }
@@ -91,12 +92,12 @@ export async function write<Reply>({
     void refresh(outdates);
     return { ok: true, reply };
   } catch (error) {
-    const { code, message, fields } = error as ApiError;
+    const { code, message, fields, isGone } = error as RequestError;
     if (retry && code === 'unavailable')
       showToast(retry.message, { label: 'Retry', onPress: retry.onPress });
     else if (!(inForm && fields)) showToast(message);
-    // It was deleted, hidden or blocked since it was loaded, so it must leave the screen too.
-    if (isGone(error as ApiError)) void refresh('everything');
+    // It has gone since it was loaded, so it must leave the screen too.
+    if (isGone) void refresh('everything');
     return { ok: false, fields };
   }
 }

@@ -1,10 +1,11 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { goBack } from './navigation';
 import { Notice } from './Notice';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 
 interface Props {
-  query: { error: (Error & { code?: string }) | null; isPaused: boolean; refetch: () => unknown };
+  query: Pick<UseQueryResult, 'error' | 'isPaused'> & { refetch: () => unknown };
   shape: SkeletonShape;
   count?: number;
 }
@@ -19,7 +20,7 @@ export const Unavailable = (): ReactNode => (
 
 /** Stands in for data that has not arrived: its shape, or why it will not come. */
 export function Awaiting({ query: { error, isPaused, refetch }, ...skeleton }: Props): ReactNode {
-  if (error?.code === 'not_found' || error?.code === 'forbidden') return <Unavailable />;
+  if (error?.isGone) return <Unavailable />;
   if (isPaused)
     return (
       <Notice title="Not saved on this device" detail="It will load when you are back online." />
