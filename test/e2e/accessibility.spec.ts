@@ -5,7 +5,9 @@ import { furnishEveryScreen } from './screens';
 
 test.use({ viewport: { width: 320, height: 640 } });
 
-/** Runs axe in light and in dark, and looks for text that runs off the narrowest screen. */
+const THUMB = 44;
+
+/** Runs axe in light and in dark, and looks for cut-off text and cramped controls on the narrowest screen. */
 async function inspect(page, place) {
   await page.getByRole('heading').first().waitFor();
   await expect(page.getByRole('progressbar').first()).not.toBeInViewport();
@@ -39,6 +41,31 @@ async function inspect(page, place) {
       .map((text) => text.textContent);
   });
   expect.soft(cutOff, `${place} at 320 wide`).toEqual([]);
+
+  const cramped = await page.evaluate((thumb) => {
+    const paneOf = (element) =>
+      element &&
+      (getComputedStyle(element).overflowY === 'auto' ? element : paneOf(element.parentElement));
+    const controls = [
+      ...(document.querySelector('[role=dialog]') ?? document).querySelectorAll(
+        'a, button, [role=tab], [role=radio]',
+      ),
+    ]
+      .filter((control) => control.checkVisibility({ visibilityProperty: true }))
+      .map((control) => ({ control, pane: paneOf(control), box: control.getBoundingClientRect() }));
+    const overlap = (a, b) =>
+      Math.min(a.right - b.left, b.right - a.left, a.bottom - b.top, b.bottom - a.top) > 1;
+    return controls
+      .filter(
+        ({ box, pane }) =>
+          Math.round(Math.min(box.width, box.height)) < thumb ||
+          controls.some(
+            (other) => other.box !== box && other.pane === pane && overlap(box, other.box),
+          ),
+      )
+      .map(({ control }) => control.ariaLabel ?? control.textContent);
+  }, THUMB);
+  expect.soft(cramped, `${place} has controls too small or close for a thumb`).toEqual([]);
 
   // In development, each of these raises an error whose overlay covers the tabs.
   const strayProps = await page.evaluate(() =>

@@ -1,16 +1,16 @@
 import type { WorkDetail } from '@taste-archive/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { formatDay } from '@/components/dates';
 import { capitalised, CONSUMED_ON } from '@/components/words';
 import { layout } from '@/ui/layout';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
 import { space, TARGET } from '@/ui/tokens';
 
-const LINE = 30;
-
 function Fact({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.fact}>
       <View style={styles.name}>
@@ -24,6 +24,7 @@ function Fact({ name, children }: { name: string; children: ReactNode }): ReactN
 }
 
 export function WorkFacts({ work }: { work: WorkDetail }): ReactNode {
+  const styles = useStyles();
   const roles = [...new Set(work.credits.map(({ role }) => role))];
   return (
     <View style={styles.facts}>
@@ -62,12 +63,17 @@ export function WorkFacts({ work }: { work: WorkDetail }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   facts: { marginBottom: -space.s },
-  description: { marginBottom: space.s },
-  fact: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
-  name: { minWidth: 64, minHeight: LINE, justifyContent: 'center' },
-  values: { flex: 1, minHeight: LINE, alignContent: 'center', columnGap: space.xs },
-  // Its target reaches past its line, so the credits read as one block.
-  artist: { maxWidth: '100%', marginVertical: (LINE - TARGET) / 2 },
-});
+  description: { marginBottom: space.m },
+  fact: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.s,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  name: { minWidth: 64, minHeight: TARGET, justifyContent: 'center' },
+  values: { flex: 1, minHeight: TARGET, alignContent: 'center', columnGap: space.xs },
+  artist: { maxWidth: '100%' },
+}));
