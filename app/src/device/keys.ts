@@ -21,7 +21,3 @@ export function catchLostFocus(control: View | null): void {
 
 /** The style of a covered screen, which a browser's Tab key would otherwise still walk through. */
 export const OUT_OF_REACH: object = Platform.OS === 'web' ? { visibility: 'hidden' } : {};
-
-/** Lets a row be tapped while a phone's keyboard is open. In a browser, Legend List would put it on a div. */
-export const TAPS_WITH_KEYBOARD_OPEN: object =
-  Platform.OS === 'web' ? {} : { keyboardShouldPersistTaps: 'handled' };

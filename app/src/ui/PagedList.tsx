@@ -11,7 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet } from 'react-native';
-import { TAPS_WITH_KEYBOARD_OPEN } from '@/device/keys';
+import { renderListScroller } from '@/device/list-scroller';
 import { explainOffline, isOnline } from '@/device/online';
 import { PullToRefresh } from '@/device/PullToRefresh';
 import { Awaiting } from './Awaiting';
@@ -74,6 +74,7 @@ export function PagedList<Item>({
   const list = useRef<LegendListRef>(null);
   const [refreshing, setRefreshing] = useState(false);
   const lines = useMemo(() => toLines(data ?? [], rows), [data, rows]);
+  const loadNextPage = (): void => void (loadsByItself && loadMore());
   const isAtTop = (): boolean => (list.current?.getState().scroll ?? 0) < 1;
 
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
@@ -125,11 +126,14 @@ export function PagedList<Item>({
             {!awaited && ending}
           </>
         }
-        onEndReached={() => void (loadsByItself && loadMore())}
+        onEndReached={loadNextPage}
+        // The list can fail to report its end a second time, when a page is about a screen long.
+        onFirstVisibleItemChanged={() => list.current?.getState().isNearEnd && loadNextPage()}
         onEndReachedThreshold={1}
         refreshing={refreshing}
         onRefresh={refresh}
-        {...TAPS_WITH_KEYBOARD_OPEN}
+        renderScrollComponent={renderListScroller}
+        keyboardShouldPersistTaps="handled"
         style={layout.fill}
         contentContainerStyle={styles.content}
       />

@@ -21,7 +21,8 @@ export function CoverWords({
   color: string;
 }): ReactNode {
   const lines = { film: 3, series: 3, music: 2, book: 4 }[type];
-  const fontSize = width * titleSize(title, lines);
+  // In whole points, since each size is another font to prepare.
+  const fontSize = Math.round(width * titleSize(title, lines));
   const align = type === 'book' && styles.centred;
   return (
     <View style={[styles.words, styles[type], { padding: width * 0.08, gap: width * 0.03 }]}>

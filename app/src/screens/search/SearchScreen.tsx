@@ -25,7 +25,7 @@ export function SearchScreen(): ReactNode {
 
   // While typing, the address follows more slowly, since browsers limit how often it may change.
   const [typing, setTyping] = useState(false);
-  const paused = useSettled(q, ADDRESS_PAUSE_MS);
+  const paused = useSettled(text.trim(), ADDRESS_PAUSE_MS);
   const inAddress = (typing ? paused : text.trim()) || undefined;
   useEffect(() => {
     if (focused && params.q !== inAddress) navigation.setParams({ q: inAddress });

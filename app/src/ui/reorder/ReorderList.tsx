@@ -2,7 +2,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useRef, useState, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { Draggable } from '@/device/gestures';
-import { TAPS_WITH_KEYBOARD_OPEN } from '@/device/keys';
+import { renderListScroller } from '@/device/list-scroller';
 import { Icon } from '../Icon';
 import { GripVerticalIcon } from '../icons';
 import { layout } from '../layout';
@@ -72,7 +72,8 @@ export function ReorderList<Item>({
             {header}
           </View>
         }
-        {...TAPS_WITH_KEYBOARD_OPEN}
+        renderScrollComponent={renderListScroller}
+        keyboardShouldPersistTaps="handled"
         style={layout.fill}
       />
       {lifted && (
