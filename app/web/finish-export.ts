@@ -7,6 +7,7 @@ import { buildSync } from 'esbuild';
 // Adds the service worker to Expo's web export, and the compressed copies that the server sends.
 
 const DIST = 'dist';
+const NAMED_BY_CONTENT = /^(_expo|assets)\b/;
 
 const files = readdirSync(DIST, { recursive: true, encoding: 'utf8' })
   .filter((name) => statSync(join(DIST, name)).isFile())
@@ -14,7 +15,10 @@ const files = readdirSync(DIST, { recursive: true, encoding: 'utf8' })
 
 const appFiles = files.map(({ name, content }) => ({
   url: `/${name.replaceAll(sep, '/')}`,
-  revision: createHash('sha256').update(content).digest('hex').slice(0, 16),
+  // Without a revision, the worker takes a file from the browser's cache and does not fetch it again.
+  revision: NAMED_BY_CONTENT.test(name)
+    ? null
+    : createHash('sha256').update(content).digest('hex').slice(0, 16),
 }));
 
 buildSync({

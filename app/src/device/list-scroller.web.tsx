@@ -5,7 +5,11 @@ import { ScrollView, StyleSheet, type ScrollViewProps, type ViewStyle } from 're
  * A browser reports scrolling in the middle of a frame, which would then wait for the list's next
  * row. This tells the list just after the frame, so that the row is drawn in the gap before the next.
  */
-export const renderListScroller = ({ onScroll, style, ...props }: ScrollViewProps): ReactElement => (
+export const renderListScroller = ({
+  onScroll,
+  style,
+  ...props
+}: ScrollViewProps): ReactElement => (
   <ScrollView
     {...props}
     // The list's own is empty in a browser, and would be drawn in the scroller's place.

@@ -18,6 +18,7 @@ export function Toaster({ look, offset, ...placing }: ToasterProps): ReactNode {
   return (
     <Sonner
       {...placing}
+      dir="ltr"
       expand
       offset={offset}
       mobileOffset={{ top: offset, bottom: offset }}

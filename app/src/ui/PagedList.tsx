@@ -17,7 +17,15 @@ import { PullToRefresh } from '@/device/PullToRefresh';
 import { Awaiting } from './Awaiting';
 import { Button } from './Button';
 import { layout } from './layout';
-import { isSameLine, keyOfLine, renderLine, toLines, type RowKind } from './list-lines';
+import {
+  asResults,
+  isSameLine,
+  keyOfLine,
+  renderLine,
+  toLines,
+  typeOfLine,
+  type RowKind,
+} from './list-lines';
 import type { SkeletonShape } from './Skeleton';
 import { useColors } from './theme';
 import { space } from './tokens';
@@ -38,6 +46,7 @@ export interface ListContent<Item = unknown> {
 export const listContent = <Item,>(content: ListContent<Item>): ListContent => content;
 
 const USUAL_HEIGHTS: Record<SkeletonShape, number> = { card: 190, grid: 180, row: 82, round: 64 };
+const SCREENS_AHEAD = 2;
 
 interface Props<Item> extends ListContent<Item> {
   header?: ReactElement;
@@ -47,7 +56,7 @@ interface Props<Item> extends ListContent<Item> {
   footer?: ReactElement;
   /** Ends the screen. So that it can be reached, further pages wait for a tap. */
   ending?: ReactElement;
-  /** When it changes, the list goes back to its top. */
+  /** What was searched for. When it changes, the list goes back to its top. */
   topic?: string;
   /** How many items the member has added. Each time, the list goes to its end. */
   appended?: number;
@@ -73,12 +82,21 @@ export function PagedList<Item>({
   const colors = useColors();
   const list = useRef<LegendListRef>(null);
   const [refreshing, setRefreshing] = useState(false);
-  const lines = useMemo(() => toLines(data ?? [], rows), [data, rows]);
+  const isSearch = topic !== undefined;
+  const kind = useMemo(() => (isSearch ? asResults(rows) : rows), [isSearch, rows]);
+  const lines = useMemo(() => toLines(data ?? [], kind), [data, kind]);
   const loadNextPage = (): void => void (loadsByItself && loadMore());
   const isAtTop = (): boolean => (list.current?.getState().scroll ?? 0) < 1;
 
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
   useEffect(() => void (appended && list.current?.scrollToEnd()), [appended]);
+
+  // A member who scrolls is not left to meet the end, which the list does not always report twice.
+  function loadAhead({ index }: { index: number }): void {
+    const state = list.current?.getState();
+    if (index > 0 && state && state.distanceFromEnd < SCREENS_AHEAD * state.scrollLength)
+      loadNextPage();
+  }
 
   function refresh(): void {
     if (!isOnline()) return explainOffline();
@@ -116,6 +134,7 @@ export function PagedList<Item>({
         keyExtractor={keyOfLine}
         renderItem={renderLine}
         itemsAreEqual={isSameLine}
+        getItemType={typeOfLine}
         recycleItems
         estimatedItemSize={USUAL_HEIGHTS[rows.shape]}
         ListHeaderComponent={header}
@@ -127,8 +146,7 @@ export function PagedList<Item>({
           </>
         }
         onEndReached={loadNextPage}
-        // The list can fail to report its end a second time, when a page is about a screen long.
-        onFirstVisibleItemChanged={() => list.current?.getState().isNearEnd && loadNextPage()}
+        onFirstVisibleItemChanged={loadAhead}
         onEndReachedThreshold={1}
         refreshing={refreshing}
         onRefresh={refresh}

@@ -21,13 +21,11 @@ export const Cover = memo(function Cover({
   const palette = paletteFor(coverSeed(work));
   const { solid, faint, grooves } = pickFor(`motif of ${coverSeed(work)}`, MOTIFS[work.type]);
   const tallness = work.type === 'music' ? 1 : 1.5;
-  const height = width * tallness;
   return (
-    <View aria-hidden style={[styles.cover, { width, height, backgroundColor: palette.ground }]}>
-      <Svg width={width} height={height} viewBox={`0 0 100 ${100 * tallness}`}>
-        {faint && <Path d={faint} fill={palette.motif} fillOpacity={0.45} />}
+    <View aria-hidden style={[styles.cover, palette.styles.ground, { width }]}>
+      <Svg width={width} height={width * tallness} viewBox={`0 0 100 ${100 * tallness}`}>
         <Path d={solid} fill={palette.motif} fillRule="evenodd" />
-        {grooves && (
+        {grooves ? (
           <Path
             d={grooves}
             fill="none"
@@ -35,10 +33,12 @@ export const Cover = memo(function Cover({
             strokeWidth={0.6}
             strokeOpacity={0.6}
           />
+        ) : (
+          faint && <Path d={faint} fill={palette.motif} fillOpacity={0.45} />
         )}
       </Svg>
       {width >= LEAST_WIDTH_FOR_WORDS && (
-        <CoverWords work={work} width={width} color={palette.text} />
+        <CoverWords work={work} width={width} color={palette.styles.text} />
       )}
       {work.artworkUrl && (
         <Image

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { TITLE_FONT } from '@/ui/tokens';
 import type { CoverSubject } from './palette';
 
@@ -18,7 +18,7 @@ export function CoverWords({
 }: {
   work: CoverSubject;
   width: number;
-  color: string;
+  color: TextStyle;
 }): ReactNode {
   const lines = { film: 3, series: 3, music: 2, book: 4 }[type];
   // In whole points, since each size is another font to prepare.
@@ -29,7 +29,7 @@ export function CoverWords({
       <Text
         allowFontScaling={false}
         numberOfLines={lines}
-        style={[styles.title, align, { color, fontSize, lineHeight: fontSize * 1.15 }]}
+        style={[styles.title, align, color, { fontSize, lineHeight: fontSize * 1.15 }]}
       >
         {title}
       </Text>
@@ -37,7 +37,7 @@ export function CoverWords({
         <Text
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.creator, align, { color, fontSize: width * 0.065 }]}
+          style={[styles.creator, align, color, { fontSize: width * 0.065 }]}
         >
           {creator}
         </Text>

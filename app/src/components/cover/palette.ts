@@ -1,4 +1,5 @@
 import type { Work } from '@taste-archive/contract';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 export type CoverSubject = Pick<Work, 'type' | 'title' | 'releaseYear'> &
   Partial<Pick<Work, 'creator' | 'artworkUrl'>>;
@@ -6,9 +7,9 @@ export type CoverSubject = Pick<Work, 'type' | 'title' | 'releaseYear'> &
 export interface Palette {
   ground: string;
   motif: string;
-  text: string;
   /** Tints a page, where the motif has no colour to give. */
   wash?: string;
+  styles: { ground: ViewStyle; text: TextStyle };
 }
 
 const PALETTES: Palette[] = [
@@ -19,9 +20,15 @@ const PALETTES: Palette[] = [
   { ground: '#24402F', motif: '#A9C46C', text: '#F1F4E4' },
   { ground: '#F0C24B', motif: '#22201C', text: '#22201C', wash: '#F0C24B' },
   { ground: '#3B2547', motif: '#E58FB0', text: '#FBEAF1' },
-  { ground: '#17181C', motif: '#E8E2D2', text: '#F4F0E4', wash: '#8A8578' },
+  { ground: '#292A31', motif: '#E8E2D2', text: '#F4F0E4', wash: '#8A8578' },
   { ground: '#CFE0DC', motif: '#1F5C63', text: '#12302F' },
-];
+].map((colors) => ({
+  ...colors,
+  styles: StyleSheet.create({
+    ground: { backgroundColor: colors.ground },
+    text: { color: colors.text },
+  }),
+}));
 
 /** The same words pick the same option on every device. */
 export function pickFor<Option>(words: string, options: readonly Option[]): Option {

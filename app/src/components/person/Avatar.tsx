@@ -24,13 +24,10 @@ export function Avatar({
   url: string | null;
   size: number;
 }): ReactNode {
-  const { ground, text } = paletteFor(name);
+  const { ground, text } = paletteFor(name).styles;
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: ground }]}>
-      <Text
-        allowFontScaling={false}
-        style={[styles.initials, { color: text, fontSize: size * 0.38 }]}
-      >
+    <View aria-hidden style={[styles.disc, ground, { width: size, height: size }]}>
+      <Text allowFontScaling={false} style={[styles.initials, text, { fontSize: size * 0.38 }]}>
         {initialsOf(name)}
       </Text>
       {url && (

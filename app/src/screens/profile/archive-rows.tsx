@@ -10,7 +10,6 @@ import { LockIcon } from '@/ui/icons';
 import { useContentWidth } from '@/ui/layout';
 import type { RowKind } from '@/ui/PagedList';
 import { Tappable } from '@/ui/Tappable';
-import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 
 const keyOf = ({ work, artist }: ArchiveEntry): string => (work ?? artist)?.id ?? '';
@@ -30,16 +29,14 @@ const Tile = memo(function Tile({
 }): ReactNode {
   if (!work) return null;
   const onlyMe = visibility === 'private';
+  const name = dotted(
+    work.title,
+    describeWork(work),
+    rating ? describeRating(rating) : null,
+    onlyMe && 'Only me',
+  );
   return (
-    <Tappable href={`/works/${work.id}`}>
-      <Text unseen>
-        {dotted(
-          work.title,
-          describeWork(work),
-          rating ? describeRating(rating) : null,
-          onlyMe && 'Only me',
-        )}
-      </Text>
+    <Tappable href={`/works/${work.id}`} aria-label={name}>
       <Cover work={work} width={width} />
       <View aria-hidden style={styles.marks}>
         {rating ? <Stars rating={rating} size={11} /> : null}
@@ -58,6 +55,7 @@ export function useArchiveGrid(): RowKind<ArchiveEntry> {
       shape: 'grid',
       columns,
       keyOf,
+      isShort: ({ work }) => work?.type === 'music',
       render: (entry) => <Tile entry={entry} width={width} />,
     };
   }, [room]);
