@@ -65,7 +65,26 @@ test('each main screen asks for all that it needs at once', async ({ app, page, 
   }
 });
 
-test('the script is compressed and cached for good, and the page that names it is not', async ({
+test('a list goes on past its second page in a window nearly as tall as a page', async ({
+  app,
+  page,
+  world,
+}) => {
+  const cursors = new Set();
+  page.on('requestfinished', (request) => {
+    const cursor = new URL(request.url()).searchParams.get('cursor');
+    if (cursor) cursors.add(cursor);
+  });
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await app.openAs(await world.member(), '/genres/drama');
+  await expect.poll(() => cursors.size).toBe(1);
+  await settle(page);
+  await page.mouse.move(195, 500);
+  for (const distance of [1000, 1000, 1000]) await page.mouse.wheel(0, distance);
+  await expect.poll(() => cursors.size).toBeGreaterThan(1);
+});
+
+test('the script is small, compressed and cached for good, and the page that names it is not', async ({
   request,
 }) => {
   const home = await request.get('/');
@@ -77,6 +96,8 @@ test('the script is compressed and cached for good, and the page that names it i
       'content-encoding': encoding,
       'cache-control': 'public, max-age=31536000, immutable',
     });
+    // One import of Reanimated would break this.
+    expect((await reply.body()).length).toBeLessThan(3_000_000);
   }
 });
 

@@ -4,6 +4,9 @@ import { WITH_ACTION_MS, type ToastAction, type ToasterProps } from './toast-opt
 
 // Sonner Native advises the original for a browser, which then needs no Reanimated.
 
+/** What React Native for Web takes for the system's font. */
+const fontFamily = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, sans-serif';
+
 export function showToast(message: string, action?: ToastAction): void {
   toast(message, {
     id: message,
@@ -23,8 +26,8 @@ export function Toaster({ look, offset, ...placing }: ToasterProps): ReactNode {
       offset={offset}
       mobileOffset={{ top: offset, bottom: offset }}
       toastOptions={{
-        style: { ...look.box, ...look.message, border: 0, boxShadow: 'none' },
-        actionButtonStyle: { ...look.action, background: 'none' },
+        style: { ...look.box, ...look.message, fontFamily, border: 0, boxShadow: 'none' },
+        actionButtonStyle: { ...look.action, fontFamily, background: 'none' },
       }}
     />
   );

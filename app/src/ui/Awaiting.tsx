@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { EyeOffIcon, WifiOffIcon } from './icons';
 import { goBack } from './navigation';
 import { Notice } from './Notice';
 import { Skeleton, type SkeletonShape } from './Skeleton';
@@ -12,6 +13,7 @@ interface Props {
 
 export const Unavailable = (): ReactNode => (
   <Notice
+    icon={EyeOffIcon}
     title="This is not available"
     detail="It may have been removed, or the link may be wrong."
     action={{ label: 'Go back', onPress: goBack }}
@@ -23,7 +25,11 @@ export function Awaiting({ query: { error, isPaused, refetch }, ...skeleton }: P
   if (error?.isGone) return <Unavailable />;
   if (isPaused)
     return (
-      <Notice title="Not saved on this device" detail="It will load when you are back online." />
+      <Notice
+        icon={WifiOffIcon}
+        title="Not saved on this device"
+        detail="It will load when you are back online."
+      />
     );
   if (error)
     return (

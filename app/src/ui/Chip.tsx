@@ -39,7 +39,8 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 32,
     paddingHorizontal: 11,
     borderRadius: radius.round,
-    backgroundColor: colors.raised,
+    // It lets a tinted page show through, where `raised` can vanish.
+    backgroundColor: `${colors.off}44`,
   },
   selected: { backgroundColor: colors.ink },
 }));

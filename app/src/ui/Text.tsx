@@ -14,6 +14,9 @@ interface Props extends TextProps {
   unseen?: boolean;
 }
 
+/** With large text on a phone, these would otherwise break their words in two. */
+const MOST_GROWTH: Partial<Record<keyof typeof TYPE, number>> = { display: 1.4, title: 1.6 };
+
 export function Text({
   variant = 'body',
   tone = 'ink',
@@ -28,6 +31,7 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...props}
       // In its box of one point, every letter would otherwise be laid out on a line of its own.
       {...(unseen && { numberOfLines: 1 })}

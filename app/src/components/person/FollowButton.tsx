@@ -6,9 +6,12 @@ import { Button } from '@/ui/Button';
 
 export function FollowButton({
   person: { id, following, displayName },
+  prominent,
   onFollow,
 }: {
   person: Person;
+  /** It is the main action of its screen, and not one of a column. */
+  prominent?: boolean;
   onFollow?: () => void;
 }): ReactNode {
   if (useMe().id === id) return null;
@@ -17,7 +20,7 @@ export function FollowButton({
     <Button
       label={label}
       name={`${label} ${displayName}`}
-      kind={following ? 'quiet' : 'main'}
+      kind={prominent && !following ? 'main' : 'quiet'}
       needsNetwork
       onPress={() => {
         if (!following) onFollow?.();

@@ -26,6 +26,7 @@ export function Byline({ author, note }: { author: User; note?: string }): React
 }
 
 const styles = StyleSheet.create({
-  handle: { flexShrink: 100 },
+  // The handle gives up all its room before the name loses a letter.
+  handle: { flexShrink: 1_000_000 },
   note: { flexShrink: 0, marginLeft: 'auto' },
 });

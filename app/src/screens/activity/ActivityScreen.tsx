@@ -2,6 +2,7 @@ import type { Activity } from '@taste-archive/contract';
 import { useEffect, type ReactNode } from 'react';
 import { usePages } from '@/data/queries';
 import { markActivityRead } from '@/data/writes/conversation';
+import { BellIcon } from '@/ui/icons';
 import { Notice } from '@/ui/Notice';
 import { PagedList, type RowKind } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
@@ -26,6 +27,7 @@ export function ActivityScreen(): ReactNode {
         rows={ROWS}
         empty={
           <Notice
+            icon={BellIcon}
             title="Nothing yet"
             detail="New followers, likes and comments show here."
             action={{ label: 'Write a post', href: '/upload' }}

@@ -5,6 +5,7 @@ import { reportItem } from '@/components/report';
 import { usePages } from '@/data/queries';
 import { setBlocked } from '@/data/writes/people';
 import { Button } from '@/ui/Button';
+import { BanIcon } from '@/ui/icons';
 import { MediaRow } from '@/ui/MediaRow';
 import { goBack } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
@@ -44,6 +45,7 @@ export function BlockedScreen(): ReactNode {
         rows={ROWS}
         empty={
           <Notice
+            icon={BanIcon}
             title="You have blocked nobody"
             detail="Block is in the menu of any profile."
             action={{ label: 'Go back', kind: 'quiet', onPress: goBack }}

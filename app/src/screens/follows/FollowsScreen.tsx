@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PERSON_ROWS } from '@/components/person/PersonRow';
 import { usePages } from '@/data/queries';
+import { UserIcon } from '@/ui/icons';
 import { Notice } from '@/ui/Notice';
 import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
@@ -19,7 +20,13 @@ function Follows({ route, title, nobody }: Props): ReactNode {
       <PagedList
         query={usePages(route, { params: { handle } })}
         rows={PERSON_ROWS}
-        empty={<Notice title={nobody} action={{ label: 'Find people', href: '/search' }} />}
+        empty={
+          <Notice
+            icon={UserIcon}
+            title={nobody}
+            action={{ label: 'Find people', href: '/search' }}
+          />
+        }
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { POST_ROWS } from '@/components/post/PostCard';
 import { refresh } from '@/data/cache';
 import { usePages } from '@/data/queries';
+import { PenLineIcon } from '@/ui/icons';
 import { Notice } from '@/ui/Notice';
 import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
@@ -15,6 +16,7 @@ const EMPTY = {
   following: <></>,
   everyone: (
     <Notice
+      icon={PenLineIcon}
       title="Nobody has posted yet"
       detail="Yours can be the first record."
       action={{ label: 'Write a post', href: '/upload' }}

@@ -15,7 +15,7 @@ import { deleteList } from '@/data/writes/lists';
 import { Awaiting } from '@/ui/Awaiting';
 import { Button } from '@/ui/Button';
 import { Headline } from '@/ui/Headline';
-import { PenLineIcon, PlusIcon } from '@/ui/icons';
+import { ListPlusIcon, PenLineIcon, PlusIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
 import { MenuButton } from '@/ui/MenuButton';
 import { leaveIfDone } from '@/ui/navigation';
@@ -110,7 +110,13 @@ export function ListScreen(): ReactNode {
         query={items}
         rows={ITEM_ROWS}
         header={<ListHeader list={list} own={own} />}
-        empty={<Notice title="This list is empty" action={{ ...next, kind: 'quiet' }} />}
+        empty={
+          <Notice
+            icon={ListPlusIcon}
+            title="This list is empty"
+            action={{ ...next, kind: 'quiet' }}
+          />
+        }
       />
     </Screen>
   );

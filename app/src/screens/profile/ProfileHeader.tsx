@@ -58,7 +58,7 @@ export const ProfileHeader = memo(function ProfileHeader({
         {own ? (
           <Button label="Edit profile" kind="quiet" href="/settings/profile" />
         ) : (
-          profile && <FollowButton person={profile} />
+          profile && <FollowButton person={profile} prominent />
         )}
       </View>
       {profile && (

@@ -7,7 +7,15 @@ import { usePages } from '@/data/queries';
 import type { ButtonProps } from '@/ui/Button';
 import { ChipChoice } from '@/ui/ChipChoice';
 import { IconButton } from '@/ui/IconButton';
-import { PlusIcon, SlidersHorizontalIcon, XIcon } from '@/ui/icons';
+import {
+  BookmarkIcon,
+  ListPlusIcon,
+  PenLineIcon,
+  PlusIcon,
+  SlidersHorizontalIcon,
+  XIcon,
+  type Glyph,
+} from '@/ui/icons';
 import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { listContent, type ListContent } from '@/ui/PagedList';
@@ -50,7 +58,7 @@ export function useProfileTabs(
     steady: filtered,
     fleeting: filtered,
   });
-  const empty = (title: string, ownAction: ButtonProps): ReactElement =>
+  const empty = (icon: Glyph, title: string, ownAction: ButtonProps): ReactElement =>
     filtered ? (
       <Notice
         title="Nothing matches"
@@ -58,6 +66,7 @@ export function useProfileTabs(
       />
     ) : (
       <Notice
+        icon={icon}
         title={title}
         action={own && ownAction}
         otherAction={
@@ -72,12 +81,12 @@ export function useProfileTabs(
     post: listContent({
       query: usePages('GET /users/:handle/posts', { params, query }, when('post')),
       rows: POST_ROWS,
-      empty: empty('No posts yet', { label: 'Write a post', href: '/upload' }),
+      empty: empty(PenLineIcon, 'No posts yet', { label: 'Write a post', href: '/upload' }),
     }),
     list: listContent({
       query: usePages('GET /users/:handle/lists', { params }, when('list')),
       rows: LIST_ROWS,
-      empty: empty('No lists yet', { label: 'Start one', href: '/lists/new' }),
+      empty: empty(ListPlusIcon, 'No lists yet', { label: 'Start one', href: '/lists/new' }),
     }),
     archive: listContent({
       query: usePages(
@@ -86,7 +95,7 @@ export function useProfileTabs(
         when('archive'),
       ),
       rows: shelf.value === 'artists' ? ARCHIVED_ARTIST_ROWS : grid,
-      empty: empty(EMPTY_SHELVES[shelf.value], {
+      empty: empty(BookmarkIcon, EMPTY_SHELVES[shelf.value], {
         label: 'Find something to keep',
         href: '/search',
       }),

@@ -6,6 +6,7 @@ import { MissingWork } from '@/components/work/MissingWork';
 import { SearchNote } from '@/components/work/SearchNote';
 import { WORK_ROWS } from '@/components/work/WorkRow';
 import { usePages } from '@/data/queries';
+import { SearchIcon } from '@/ui/icons';
 import { Notice } from '@/ui/Notice';
 import { listContent, PagedList } from '@/ui/PagedList';
 import { Segments } from '@/ui/Segments';
@@ -26,6 +27,7 @@ export const SearchResults = memo(function SearchResults({ q }: { q: string }): 
   });
   const nothing = (things: string): ReactElement => (
     <Notice
+      icon={SearchIcon}
       title={`No ${things} found for “${q}”`}
       detail="Try fewer words."
       action={{ label: 'Look in Works', kind: 'quiet', onPress: () => tab.onChange('works') }}

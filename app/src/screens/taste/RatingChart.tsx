@@ -47,6 +47,6 @@ export function RatingChart({ taste: { histogram, averageRating }, hrefOf }: Pro
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { minWidth: 2, height: 22, borderRadius: 3, backgroundColor: colors.accent },
+  bar: { minWidth: 2, height: 14, borderRadius: 3, backgroundColor: colors.accent },
   count: { minWidth: TARGET, textAlign: 'right' },
 }));

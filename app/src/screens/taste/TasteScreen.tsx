@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useMe } from '@/data/me';
 import { useReply } from '@/data/queries';
 import { Awaiting } from '@/ui/Awaiting';
+import { ChartColumnIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
@@ -55,7 +56,12 @@ export function TasteScreen(): ReactNode {
           (Object.values(taste.types).some(Boolean) ? (
             <TasteCharts taste={taste} recordsHref={recordsHref} />
           ) : (
-            <Notice title="No records to draw yet" action={next} />
+            <Notice
+              icon={ChartColumnIcon}
+              title="No records to draw yet"
+              detail="Posts become charts of ratings, months, genres and artists."
+              action={next}
+            />
           ))}
       </Scroller>
     </Screen>

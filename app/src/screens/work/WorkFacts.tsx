@@ -1,16 +1,14 @@
 import type { WorkDetail } from '@taste-archive/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatDay } from '@/components/dates';
 import { capitalised, CONSUMED_ON } from '@/components/words';
+import { Chip } from '@/ui/Chip';
 import { layout } from '@/ui/layout';
-import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { themedStyles } from '@/ui/theme';
 import { space, TARGET } from '@/ui/tokens';
 
 function Fact({ name, children }: { name: string; children: ReactNode }): ReactNode {
-  const styles = useStyles();
   return (
     <View style={styles.fact}>
       <View style={styles.name}>
@@ -24,7 +22,6 @@ function Fact({ name, children }: { name: string; children: ReactNode }): ReactN
 }
 
 export function WorkFacts({ work }: { work: WorkDetail }): ReactNode {
-  const styles = useStyles();
   const roles = [...new Set(work.credits.map(({ role }) => role))];
   return (
     <View style={styles.facts}>
@@ -37,13 +34,8 @@ export function WorkFacts({ work }: { work: WorkDetail }): ReactNode {
         <Fact key={role} name={capitalised(role)}>
           {work.credits
             .filter((credit) => credit.role === role)
-            .map(({ artist }, index, all) => (
-              <Tappable key={artist.id} href={`/artists/${artist.id}`} style={styles.artist}>
-                <Text bold>
-                  {artist.name}
-                  {index < all.length - 1 && ','}
-                </Text>
-              </Tappable>
+            .map(({ artist }) => (
+              <Chip key={artist.id} label={artist.name} href={`/artists/${artist.id}`} />
             ))}
         </Fact>
       ))}
@@ -63,17 +55,10 @@ export function WorkFacts({ work }: { work: WorkDetail }): ReactNode {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   facts: { marginBottom: -space.s },
-  description: { marginBottom: space.m },
-  fact: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.s,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
+  description: { marginBottom: space.s },
+  fact: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
   name: { minWidth: 64, minHeight: TARGET, justifyContent: 'center' },
-  values: { flex: 1, minHeight: TARGET, alignContent: 'center', columnGap: space.xs },
-  artist: { maxWidth: '100%' },
-}));
+  values: { flex: 1, minHeight: TARGET, alignContent: 'center' },
+});
