@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 
 /**
  * A browser reports scrolling in the middle of a frame, which would then wait for the list's next
@@ -10,17 +10,23 @@ export const renderListScroller = ({
   style,
   ...props
 }: ScrollViewProps): ReactElement => (
-  <ScrollView
-    {...props}
-    // The list's own is empty in a browser, and would be drawn in the scroller's place.
-    refreshControl={undefined}
-    scrollEventThrottle={1}
-    onScroll={(event) => setTimeout(() => onScroll?.(event))}
-    style={[style, styles.scroller]}
-  />
+  <View style={style}>
+    <ScrollView
+      {...props}
+      // The list's own is empty in a browser, and would be drawn in the scroller's place.
+      refreshControl={undefined}
+      scrollEventThrottle={1}
+      onScroll={(event) => setTimeout(() => onScroll?.(event))}
+      style={[StyleSheet.absoluteFill, styles.scroller]}
+    />
+  </View>
 );
 
 const styles = StyleSheet.create({
-  // A new row lays out nothing outside the list, and the list keeps its place by itself.
-  scroller: { contain: 'strict', overflowAnchor: 'none' } as ViewStyle,
+  scroller: {
+    // A new row then lays out nothing outside the list, provided that this is no flex item.
+    contain: 'strict',
+    // The list keeps its place by itself.
+    overflowAnchor: 'none',
+  } as ViewStyle,
 });

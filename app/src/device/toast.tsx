@@ -41,7 +41,7 @@ export function Toaster({ look, ...placing }: ToasterProps): ReactNode {
           toastOptions={{
             style: look.box,
             textContainerStyle: styles.line,
-            titleStyle: { ...look.message, flex: 1 },
+            titleStyle: { ...look.message, flex: 1, fontWeight: '400' },
             buttonsStyle: styles.buttons,
           }}
         />

@@ -4,7 +4,7 @@ import type { WorkType } from '@taste-archive/contract';
 export interface Motif {
   solid: string;
   faint?: string;
-  /** Thin lines in the colour of the ground. */
+  /** Thin lines in the colour of the ground, in place of `faint`. */
   grooves?: string;
 }
 
