@@ -14,12 +14,17 @@ async function inspect(page, place) {
   await page.evaluate(axe.source);
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
+    await page.waitForFunction(() => {
+      const groundOf = (tag) => getComputedStyle(document.querySelector(tag)).backgroundColor;
+      return groundOf('main') === groundOf('body') && document.getAnimations().length === 0;
+    });
     const faults = await page.evaluate(async (dark) => {
-      await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
       // Dark differs from light in its colours alone.
       const { violations } = await window.axe.run({
         resultTypes: ['violations'],
-        ...(dark ? { runOnly: ['cat.color'] } : { rules: { 'target-size': { enabled: true } } }),
+        ...(dark
+          ? { runOnly: ['color-contrast', 'link-in-text-block'] }
+          : { rules: { 'target-size': { enabled: true } } }),
       });
       return violations.flatMap(({ id, nodes }) =>
         nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
