@@ -17,15 +17,7 @@ import { PullToRefresh } from '@/device/PullToRefresh';
 import { Awaiting } from './Awaiting';
 import { Button } from './Button';
 import { layout } from './layout';
-import {
-  asResults,
-  isSameLine,
-  keyOfLine,
-  renderLine,
-  toLines,
-  typeOfLine,
-  type RowKind,
-} from './list-lines';
+import { isSameLine, keyOfLine, renderLine, toLines, typeOfLine, type RowKind } from './list-lines';
 import type { SkeletonShape } from './Skeleton';
 import { useColors } from './theme';
 import { space } from './tokens';
@@ -56,7 +48,7 @@ interface Props<Item> extends ListContent<Item> {
   footer?: ReactElement;
   /** Ends the screen. So that it can be reached, further pages wait for a tap. */
   ending?: ReactElement;
-  /** What was searched for. When it changes, the list goes back to its top. */
+  /** When it changes, the list goes back to its top. */
   topic?: string;
   /** How many items the member has added. Each time, the list goes to its end. */
   appended?: number;
@@ -82,9 +74,7 @@ export function PagedList<Item>({
   const colors = useColors();
   const list = useRef<LegendListRef>(null);
   const [refreshing, setRefreshing] = useState(false);
-  const isSearch = topic !== undefined;
-  const kind = useMemo(() => (isSearch ? asResults(rows) : rows), [isSearch, rows]);
-  const lines = useMemo(() => toLines(data ?? [], kind), [data, kind]);
+  const lines = useMemo(() => toLines(data ?? [], rows), [data, rows]);
   const loadNextPage = (): void => void (loadsByItself && loadMore());
   const isAtTop = (): boolean => (list.current?.getState().scroll ?? 0) < 1;
 

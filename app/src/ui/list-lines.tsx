@@ -1,4 +1,4 @@
-import { Fragment, useDeferredValue, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SkeletonShape } from './Skeleton';
 import { space } from './tokens';
@@ -7,23 +7,11 @@ import { space } from './tokens';
 export interface RowKind<Item> {
   shape: SkeletonShape;
   columns?: number;
-  keyOf(item: Item, index: number): string;
+  keyOf(item: Item): string;
   /** Where items come in two heights, this lets the list foresee a line's. */
   isShort?(item: Item): boolean;
   render(item: Item, index: number): ReactNode;
 }
-
-const Deferred = ({ children }: { children: ReactNode }): ReactNode => useDeferredValue(children);
-
-/**
- * For rows that follow what is typed. Each keeps its place, and shows its last result until React
- * has found the time between keys to draw the next.
- */
-export const asResults = <Item,>(rows: RowKind<Item>): RowKind<Item> => ({
-  ...rows,
-  keyOf: (_, index) => String(index),
-  render: (item, index) => <Deferred>{rows.render(item, index)}</Deferred>,
-});
 
 /** One item, or in a grid, those that stand side by side. */
 interface Line {
@@ -38,7 +26,7 @@ export function toLines<Item>(items: Item[], rows: RowKind<Item>): Line[] {
   return items.flatMap((item, start) =>
     start % columns
       ? []
-      : { key: rows.keyOf(item, start), rows, start, items: items.slice(start, start + columns) },
+      : { key: rows.keyOf(item), rows, start, items: items.slice(start, start + columns) },
   );
 }
 

@@ -21,8 +21,8 @@ export function CoverWords({
   color: TextStyle;
 }): ReactNode {
   const lines = { film: 3, series: 3, music: 2, book: 4 }[type];
-  // In whole points, since each size is another font to prepare.
-  const fontSize = Math.round(width * titleSize(title, lines));
+  // In half points, since each size is another font to prepare.
+  const fontSize = Math.floor(2 * width * titleSize(title, lines)) / 2;
   const align = type === 'book' && styles.centred;
   return (
     <View style={[styles.words, styles[type], { padding: width * 0.08, gap: width * 0.03 }]}>
