@@ -1,6 +1,6 @@
 -- A filter that little passes goes through a member's whole history. With these, it reads no work,
 -- and only the posts that have text.
-CREATE INDEX works_facets ON works (id) INCLUDE (type, release_year);
+CREATE INDEX works_by_type_year ON works (type, release_year, id);
 CREATE INDEX posts_with_text ON posts (author_id) WHERE body IS NOT NULL;
 DROP INDEX search_genres_by_work;
 CREATE INDEX search_genres_by_work ON search_genres (work_id, genre);

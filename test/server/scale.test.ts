@@ -73,6 +73,25 @@ test('a search of a long history finds the same records from either end', async 
   }
 });
 
+test('filters on a long history find just the records that match', async () => {
+  const { readAll } = await clientOf(cast.prolific);
+  const posts = (query) => readAll('GET /users/:handle/posts', { params: cast.prolific, query });
+  const all = await posts({});
+  const {
+    type,
+    genres: [genre],
+    releaseYear,
+  } = all.at(-1).work;
+  const decadeOf = (year) => Math.floor(year / 10) * 10;
+  const decade = decadeOf(releaseYear);
+  for (const [query, matches] of [
+    [{ genre }, (work) => work.genres.includes(genre)],
+    [{ type, decade }, (work) => work.type === type && decadeOf(work.releaseYear) === decade],
+    [{ type, genre }, (work) => work.type === type && work.genres.includes(genre)],
+  ])
+    expect(ids(await posts(query))).toEqual(ids(all.filter(({ work }) => matches(work))));
+});
+
 test('large counts equal their lists, when members are blocked, hidden or both', async () => {
   const { avid, famous, hitPostId: id } = cast;
   const viewer = await clientOf(avid);

@@ -1,4 +1,4 @@
-import type { RecordFilter } from '@taste-archive/contract';
+import { WorkType, type RecordFilter } from '@taste-archive/contract';
 import { sql, type Sql } from '../../db/sql';
 import { targetIsAmong } from './among';
 import { recordMonth, recordYear, releaseDecade } from './facets';
@@ -11,20 +11,30 @@ export const when = (value: unknown, condition: Sql): Sql =>
 export const dateMatches = ({ year, month }: RecordFilter): Sql =>
   sql`${when(year, sql`${recordYear} = ${year}`)} AND ${when(month, sql`${recordMonth} = ${month}`)}`;
 
+const FEW_WORKS = sql`30000`;
+
 const isInGenre = (genre: string): Sql =>
   targetIsAmong({
     from: sql`search_genres`,
     id: sql`work_id`,
     where: sql`genre = ${genre}`,
-    few: sql`10000`,
+    few: FEW_WORKS,
   });
 
+function isOf({ type, decade }: RecordFilter): Sql {
+  const ofType = sql`type = ANY (${type ? [type] : WorkType.options})`;
+  const where =
+    decade === undefined
+      ? ofType
+      : sql`${ofType} AND release_year BETWEEN ${decade} AND ${decade + 9} AND ${releaseDecade} = ${decade}`;
+  return targetIsAmong({ from: sql`works w`, id: sql`id`, where, few: FEW_WORKS });
+}
+
 /** Of a record `r`. */
-export function workMatches({ type, genre, decade, artistId }: RecordFilter): Sql {
+export function workMatches(filter: RecordFilter): Sql {
+  const { type, genre, decade, artistId } = filter;
   const credited = sql`r.target_id IN (SELECT work_id FROM credits WHERE artist_id = ${artistId})`;
-  const described = sql`(
-    SELECT true FROM works w WHERE w.id = r.target_id
-      AND ${when(type, sql`w.type = ${type}`)} AND ${when(decade, sql`${releaseDecade} = ${decade}`)})`;
-  return sql`${when(artistId, credited)} AND ${genre === undefined ? sql`true` : isInGenre(genre)}
-    AND ${when(type ?? decade, described)}`;
+  return sql`${when(artistId, credited)}
+    AND ${genre === undefined ? sql`true` : isInGenre(genre)}
+    AND ${(type ?? decade) === undefined ? sql`true` : isOf(filter)}`;
 }

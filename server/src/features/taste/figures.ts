@@ -32,17 +32,18 @@ const countByRecord = (posts: Sql, inPeriod: Sql): Sql => sql`
 
 const countByWork = (posts: Sql, inPeriod: Sql): Sql => sql`
   WITH tally AS (
-    SELECT month, type, decade, genres, count(*) FROM (
-      SELECT ${recordMonth} AS month, w.type, ${releaseDecade} AS decade, w.genres
+    SELECT month, type, release_year, genres, count(*) FROM (
+      SELECT ${recordMonth} AS month, w.type, w.release_year, w.genres
       FROM ${posts} p JOIN works w ON w.id = p.work_id WHERE ${inPeriod}) records
-    GROUP BY GROUPING SETS ((month, type), decade, genres))
+    GROUP BY GROUPING SETS ((month, type), release_year, genres))
   SELECT
     ARRAY(
       SELECT json_build_object('month', month, 'type', type, 'count', count)
       FROM tally WHERE month IS NOT NULL) AS calendar,
     ARRAY(
-      SELECT json_build_object('decade', decade, 'count', count)
-      FROM tally WHERE decade IS NOT NULL ORDER BY decade) AS decades,
+      SELECT json_build_object('decade', decade, 'count', sum(count))
+      FROM (SELECT ${releaseDecade} AS decade, count FROM tally w) dated
+      WHERE decade IS NOT NULL GROUP BY decade ORDER BY decade) AS decades,
     ARRAY(
       SELECT json_build_object('genre', genre, 'count', sum(count))
       FROM (SELECT unnest(genres) AS genre, count FROM tally) listed
