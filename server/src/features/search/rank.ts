@@ -3,7 +3,7 @@ import { readCandidates } from './candidates';
 import { byFinishedWords, byStart, byWholeName, byWords, type Lookup, type Query } from './query';
 import { score } from './score';
 import type { Source } from './sources';
-import { readCorrections, type Suspects } from './spelling';
+import { correctable, readCorrections, type Suspects } from './spelling';
 import { split } from './words';
 
 /** The scores that a corrected whole name, and corrected words within a name, rarely beat. */
@@ -73,11 +73,13 @@ export async function rank(
   }
 
   await attempt(typed, byWholeName, byStart, byWords);
-  if (bestPoints() < CONVINCING.againstWholeNames)
-    await attemptCorrected(await correct('unknown words'));
-  if (!matches.length) {
-    const corrected = await correct('all words');
+  if (bestPoints() < CONVINCING.againstWholeNames) {
+    let corrected = await correct('unknown words');
     await attemptCorrected(corrected);
+    if (!matches.length && corrected.corrections.size < correctable(typed.words).length) {
+      corrected = await correct('all words');
+      await attemptCorrected(corrected);
+    }
     if (mayLoosen && !matches.length)
       await attempt({ ...corrected, loose: true }, byStart, byWords);
   }

@@ -39,6 +39,9 @@ export async function learnWords(
     ON CONFLICT DO NOTHING`);
 }
 
+export const correctable = (typed: string[]): string[] =>
+  longestWords(typed.filter(isSpelt), WORDS_CORRECTED);
+
 /** When the catalog knows every word, all are suspects. */
 export type Suspects = 'unknown words' | 'all words';
 
@@ -51,7 +54,7 @@ export async function readCorrections(
   typed: string[],
   suspects: Suspects,
 ): Promise<Map<string, string[]>> {
-  const words = longestWords(typed.filter(isSpelt), WORDS_CORRECTED);
+  const words = correctable(typed);
   if (!words.length) return new Map();
   const isCleared = sql`${suspects === 'unknown words'}
     AND (SELECT true FROM search_words WHERE word = suspect AND owner_id IS NULL) IS TRUE`;
