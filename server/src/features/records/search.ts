@@ -1,17 +1,16 @@
 import { sql, type Sql } from '../../db/sql';
+import { keyStartsWith } from '../search/candidates';
 import { parseQuery } from '../search/query';
 import { tierQueries } from '../search/terms';
 import { isFiller } from '../search/words';
 import { targetIsAmong } from './among';
-
-const LAST_CHARACTER = '\u{10FFFF}';
 
 /** Of `search_names`: the name begins with `text`, or each word of `text` begins one of its terms. */
 function nameMatches(text: string): Sql {
   const { words, key } = parseQuery(text);
   const wanted = [words.filter((word) => !isFiller(word)).map((start) => ({ start, words: [] }))];
   const terms = [...tierQueries('work', wanted), ...tierQueries('artist', wanted)].join('|');
-  return sql`(key BETWEEN ${key} AND ${key + LAST_CHARACTER} OR terms @@ ${terms || null}::tsquery)`;
+  return sql`(${keyStartsWith(key)} OR terms @@ ${terms || null}::tsquery)`;
 }
 
 /** Of a record `r`. */

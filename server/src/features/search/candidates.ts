@@ -9,10 +9,14 @@ import { KINDS, tierQueries, type Wanted } from './terms';
 export type Candidate = Omit<NameRow, 'key' | 'terms'>;
 
 const WAYS = ['whole', 'start', 'words'];
-const LAST_CHARACTER = '\u{10ffff}';
 /** Bounds a search for a letter or two under a filter that almost nothing passes. */
 const STARTS_READ_IN_A_BAND = 2000;
 const WELL_KNOWN = 30;
+const LAST_CHARACTER = '\u{10ffff}';
+
+/** Of `search_names`. */
+export const keyStartsWith = (start: string): Sql =>
+  sql`key BETWEEN ${start} AND ${start + LAST_CHARACTER}`;
 
 /**
  * The most popular names, up to `limit` each, that are the query, that start with it, and that hold
@@ -44,7 +48,7 @@ export async function readCandidates(
         SELECT named.* FROM generate_series(20, 0, -1) next_band, LATERAL (
           SELECT * FROM search_names
           WHERE band = next_band AND kind = ${KINDS[kind]}
-            AND key BETWEEN ${keyStart} AND ${keyStart + LAST_CHARACTER}
+            AND ${keyStartsWith(keyStart)}
           ORDER BY key LIMIT ${STARTS_READ_IN_A_BAND}) named
         WHERE way = 'start' AND ${keyStart !== ''}
         UNION ALL

@@ -36,28 +36,24 @@ export const overlap = <Batch>(
  * Lets several tasks use one transaction, a statement at a time. Once `work` has failed, a task
  * that is still running gets no further, so nothing is written after the rollback.
  */
-async function queued<Result>(
-  tx: Queries,
-  work: (tx: Queries) => Promise<Result>,
-): Promise<Result> {
-  const end = new AbortController();
-  let last: Promise<unknown> = Promise.resolve();
-  const queue = createQueries((statement) => {
-    const result = last.then(() => {
-      end.signal.throwIfAborted();
-      return tx.execute(statement);
-    });
-    return (last = result);
-  });
-  try {
-    return await work(queue);
-  } finally {
-    end.abort();
-    await Promise.allSettled([last]);
-  }
-}
-
 export const inQueuedTransaction = <Result>(
   db: Queries,
   work: (tx: Queries) => Promise<Result>,
-): Promise<Result> => db.transaction((tx) => queued(tx, work));
+): Promise<Result> =>
+  db.transaction(async (tx) => {
+    const end = new AbortController();
+    let last: Promise<unknown> = Promise.resolve();
+    const queue = createQueries((statement) => {
+      const result = last.then(() => {
+        end.signal.throwIfAborted();
+        return tx.execute(statement);
+      });
+      return (last = result);
+    });
+    try {
+      return await work(queue);
+    } finally {
+      end.abort();
+      await Promise.allSettled([last]);
+    }
+  });

@@ -1,5 +1,6 @@
 import { LIMITS, type Visibility } from '@taste-archive/contract';
 import { countBy, identity, sortBy, uniqBy } from 'es-toolkit';
+import { listSize } from '../../../cards/list';
 import { sql } from '../../../db/sql';
 import { VIEWER } from '../../../db/visibility';
 import { fromOtherImport, visibilityOf, type Run } from '../run';
@@ -34,7 +35,7 @@ export async function readWaitingLists({ db, id }: Run): Promise<Map<number, Wai
     SELECT key, json_agg(json_build_object(
       'id', id, 'part', part, 'publishable', publishable,
       'visibility', (SELECT visibility FROM lists WHERE id = known.id),
-      'size', (SELECT coalesce(max(position) + 1, 0) FROM list_items WHERE list_id = known.id)
+      'size', ${listSize(sql`known.id`)}
     )) AS parts
     FROM (
       SELECT unnest(keys) AS key, list_id AS id, part, NOT private AS publishable FROM list_receipts
