@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { AwsClient } from 'aws4fetch';
 import { SECOND } from '../clock';
 import type { MediaStore } from './store';
@@ -10,7 +11,6 @@ interface Keys {
 }
 
 const TIMEOUT = 10 * SECOND;
-const TRIAL_FILE = 'write-check';
 
 /** Fails unless the bucket takes a file, so that wrong keys show at start. */
 export async function s3Store(bucket: URL, keys: Keys): Promise<MediaStore> {
@@ -27,8 +27,10 @@ export async function s3Store(bucket: URL, keys: Keys): Promise<MediaStore> {
     });
   }
 
-  await send('PUT', TRIAL_FILE, Buffer.from('ok'));
-  await send('DELETE', TRIAL_FILE);
+  // Stores make writers of one name wait, and servers may start together.
+  const trial = `write-check-${randomUUID()}`;
+  await send('PUT', trial, Buffer.from('ok'));
+  await send('DELETE', trial);
   return {
     put: async (name, bytes) => void (await send('PUT', name, bytes)),
     get: (name) => send('GET', name),
