@@ -36,6 +36,21 @@ test('results follow the typing with no flicker, ignore a late reply, and leave 
   await expect(app.group('Recent searches')).toBeHidden();
 });
 
+test('a result that has the focus never turns into another work', async ({
+  app,
+  network,
+  world,
+}) => {
+  await app.openAs(await world.member(), '/search?q=amelie');
+  const result = await app.link(/^Amélie Film/).elementHandle();
+  const release = await network.hold('GET /search/works', 'q=parasit');
+  await app.searchBox.fill('parasit');
+  await result.focus();
+  release();
+  await expect(app.link(/^Parasite Film · 2019/)).toBeVisible();
+  expect(await result.textContent()).toContain('Amélie');
+});
+
 test('Search pages through works, finds lists and users, and says when sources are missing', async ({
   app,
   context,

@@ -30,6 +30,11 @@ test('For you follows new signals, narrows by type, and takes Later and Not for 
   await expect
     .poll(() => tiles.evaluateAll((all) => all.map((tile) => tile.ariaLabel)))
     .toEqual(books);
+  await app.searchBox.fill('amelie');
+  await expect(app.heading('For you')).toBeHidden();
+  await app.button('Clear the search').click();
+  await expect(app.radio('Book')).toBeChecked();
+
   const [unwanted, wanted] = books;
   await app.button('Not for me', app.group(unwanted)).click();
   await expect(app.group(unwanted)).toBeHidden();
@@ -116,6 +121,14 @@ test("a member's records are filtered and sorted, and each bar of their taste op
   await pick('Rating', '5 stars');
   await app.button('Clear the filters').click();
   await expect(app.link(/^Work /)).toHaveCount(2);
+
+  await app.button('Search and filter').click();
+  await app.searchBox.fill(film.title);
+  await pick('Sort', 'Oldest');
+  await app.tab('List').click();
+  await app.tab('Post').click();
+  await expect(app.searchBox).toHaveValue(film.title);
+  await expectOnly(film);
 
   await app.link('Taste').click();
   for (const bar of ['5 stars', 'March', 'Noir', '1970s', artist.name]) {

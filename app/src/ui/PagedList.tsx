@@ -17,7 +17,14 @@ import { PullToRefresh } from '@/device/PullToRefresh';
 import { Awaiting } from './Awaiting';
 import { Button } from './Button';
 import { layout } from './layout';
-import { isSameLine, keyOfLine, renderLine, toLines, typeOfLine, type RowKind } from './list-lines';
+import {
+  DRAW_AT_ONCE,
+  DRAW_BETWEEN_KEYS,
+  isSameLine,
+  toLines,
+  typeOfLine,
+  type RowKind,
+} from './list-lines';
 import type { SkeletonShape } from './Skeleton';
 import { useColors } from './theme';
 import { space } from './tokens';
@@ -50,6 +57,8 @@ interface Props<Item> extends ListContent<Item> {
   ending?: ReactElement;
   /** When it changes, the list goes back to its top. */
   topic?: string;
+  /** Its items are replaced while the member types. */
+  followsTyping?: boolean;
   /** How many items the member has added. Each time, the list goes to its end. */
   appended?: number;
 }
@@ -64,6 +73,7 @@ export function PagedList<Item>({
   footer,
   ending,
   topic,
+  followsTyping,
   appended,
 }: Props<Item>): ReactNode {
   const { isFetchNextPageError, loadMore } = query;
@@ -121,11 +131,9 @@ export function PagedList<Item>({
       <LegendList
         ref={list}
         data={lines}
-        keyExtractor={keyOfLine}
-        renderItem={renderLine}
+        {...(followsTyping ? DRAW_BETWEEN_KEYS : DRAW_AT_ONCE)}
         itemsAreEqual={isSameLine}
         getItemType={typeOfLine}
-        recycleItems
         estimatedItemSize={USUAL_HEIGHTS[rows.shape]}
         ListHeaderComponent={header}
         ListEmptyComponent={awaited ? <Awaiting query={awaited} shape={rows.shape} /> : empty}

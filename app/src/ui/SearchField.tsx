@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -6,14 +6,24 @@ import { SearchIcon, XIcon } from './icons';
 import { TextField, type TextFieldProps } from './TextField';
 import { themedStyles } from './theme';
 import { space, TARGET } from './tokens';
+import { useWhenSettled } from './use-settled';
 
-interface Props extends TextFieldProps {
-  value: string;
-  onChangeText: (text: string) => void;
+export interface SearchFieldHandle {
+  search: (text: string) => void;
 }
 
-export function SearchField(props: Props): ReactNode {
+interface Props extends Omit<TextFieldProps, 'ref'> {
+  /** Called when the typing pauses. */
+  onSearch: (query: string) => void;
+  ref?: Ref<SearchFieldHandle>;
+}
+
+/** It keeps the text to itself, so that a key redraws nothing else. */
+export function SearchField({ defaultValue = '', onSearch, ref, ...props }: Props): ReactNode {
   const styles = useStyles();
+  const [text, setText] = useState(defaultValue);
+  useWhenSettled(text.trim(), onSearch);
+  useImperativeHandle(ref, () => ({ search: setText }));
   return (
     <View style={styles.frame}>
       <TextField
@@ -25,18 +35,20 @@ export function SearchField(props: Props): ReactNode {
         autoComplete="off"
         enterKeyHint="search"
         style={styles.input}
+        value={text}
+        onChangeText={setText}
         {...props}
       />
       <View style={styles.icon}>
         <Icon glyph={SearchIcon} size={17} tone="muted" />
       </View>
-      {props.value !== '' && (
+      {text !== '' && (
         <IconButton
           label="Clear the search"
           glyph={XIcon}
           size={17}
           tone="muted"
-          onPress={() => props.onChangeText('')}
+          onPress={() => setText('')}
           style={styles.clear}
         />
       )}

@@ -6,6 +6,27 @@ import { radius, space } from './tokens';
 /** A card with a large picture, a row with a small or a round one, or a grid of pictures. */
 export type SkeletonShape = 'card' | 'row' | 'round' | 'grid';
 
+export function SkeletonLine({ shape }: { shape: SkeletonShape }): ReactNode {
+  const styles = useStyles();
+  const picture = <View style={[styles.bone, styles[shape]]} />;
+  return (
+    <View style={styles.item}>
+      {picture}
+      {shape === 'grid' ? (
+        <>
+          {picture}
+          {picture}
+        </>
+      ) : (
+        <View style={styles.lines}>
+          <View style={[styles.bone, styles.title]} />
+          <View style={[styles.bone, styles.detail]} />
+        </View>
+      )}
+    </View>
+  );
+}
+
 export function Skeleton({
   shape,
   count = 4,
@@ -13,33 +34,23 @@ export function Skeleton({
   shape: SkeletonShape;
   count?: number;
 }): ReactNode {
-  const styles = useStyles();
-  const picture = <View style={[styles.bone, styles[shape]]} />;
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.list}>
+    <View role="progressbar" aria-label="Loading">
       {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={styles.item}>
-          {picture}
-          {shape === 'grid' ? (
-            <>
-              {picture}
-              {picture}
-            </>
-          ) : (
-            <View style={styles.lines}>
-              <View style={[styles.bone, styles.title]} />
-              <View style={[styles.bone, styles.detail]} />
-            </View>
-          )}
-        </View>
+        <SkeletonLine key={index} shape={shape} />
       ))}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  list: { padding: space.l, gap: space.l },
-  item: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+  },
   bone: { borderRadius: radius.cover, backgroundColor: colors.raised },
   card: { width: 76, height: 114, marginVertical: space.l },
   row: { width: 44, height: 66 },

@@ -1,6 +1,6 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SkeletonShape } from './Skeleton';
+import { SkeletonLine, type SkeletonShape } from './Skeleton';
 import { space } from './tokens';
 
 /** How the items of a list are told apart and drawn. */
@@ -30,8 +30,6 @@ export function toLines<Item>(items: Item[], rows: RowKind<Item>): Line[] {
   );
 }
 
-export const keyOfLine = (line: Line): string => line.key;
-
 export const typeOfLine = ({ rows, items }: Line): string =>
   items.every((item) => rows.isShort?.(item)) ? 'short' : rows.shape;
 
@@ -42,7 +40,7 @@ export const isSameLine = (one: Line, other: Line): boolean =>
   one.items.length === other.items.length &&
   one.items.every((item, column) => item === other.items[column]);
 
-export function renderLine({ item: { rows, start, items } }: { item: Line }): ReactNode {
+function renderLine({ item: { rows, start, items } }: { item: Line }): ReactNode {
   if (!rows.columns) return rows.render(items[0], start);
   return (
     <View style={styles.gridLine}>
@@ -52,6 +50,29 @@ export function renderLine({ item: { rows, start, items } }: { item: Line }): Re
     </View>
   );
 }
+
+function DeferredLine({ line }: { line: Line }): ReactNode {
+  const item = useDeferredValue<Line | null>(line, null);
+  // Keyed, so that a link under a finger or the focus never turns into another.
+  const drawn = useMemo(
+    () => item && <Fragment key={item.key}>{renderLine({ item })}</Fragment>,
+    [item],
+  );
+  return drawn ?? <SkeletonLine shape={line.rows.shape} />;
+}
+
+export const DRAW_AT_ONCE = {
+  keyExtractor: (line: Line): string => line.key,
+  renderItem: renderLine,
+  recycleItems: true,
+};
+
+/** Drawing gives way to a key. Each place keeps its old line until all the new ones are ready. */
+export const DRAW_BETWEEN_KEYS = {
+  keyExtractor: (line: Line): string => String(line.start),
+  renderItem: ({ item }: { item: Line }): ReactNode => <DeferredLine line={item} />,
+  recycleItems: false,
+};
 
 const styles = StyleSheet.create({
   gridLine: {

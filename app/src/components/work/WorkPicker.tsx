@@ -6,7 +6,6 @@ import { ChipChoice } from '@/ui/ChipChoice';
 import { layout } from '@/ui/layout';
 import { PagedList, type RowKind } from '@/ui/PagedList';
 import { SearchField } from '@/ui/SearchField';
-import { useSettled } from '@/ui/use-settled';
 import { TYPE_FILTERS } from '../words';
 import { MissingWork, type AfterAdding } from './MissingWork';
 import { SearchNote } from './SearchNote';
@@ -16,9 +15,8 @@ export function WorkPicker({
   rows,
   ...afterAdding
 }: AfterAdding & { rows: RowKind<Work> }): ReactNode {
-  const [text, setText] = useState('');
+  const [q, setQuery] = useState('');
   const [type, setType] = useState<WorkType>();
-  const q = useSettled(text.trim());
   const works = usePages(
     'GET /search/works',
     { query: { q, type } },
@@ -28,12 +26,7 @@ export function WorkPicker({
   return (
     <>
       <View style={[layout.gutter, layout.tightStack]}>
-        <SearchField
-          label="Title or creator"
-          value={text}
-          onChangeText={setText}
-          maxLength={LIMITS.searchQuery}
-        />
+        <SearchField label="Title or creator" onSearch={setQuery} maxLength={LIMITS.searchQuery} />
         <ChipChoice label="Type" options={TYPE_FILTERS} value={type} onChange={setType} />
       </View>
       <SearchNote note={works.note} />
@@ -41,6 +34,7 @@ export function WorkPicker({
         query={works}
         rows={rows}
         topic={`${q} ${type}`}
+        followsTyping
         empty={<MissingWork {...missing} nothingFound />}
         footer={<MissingWork {...missing} />}
       />

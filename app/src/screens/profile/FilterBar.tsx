@@ -33,14 +33,14 @@ export function FilterBar({
   onChange,
 }: {
   filters: Filters;
-  onChange: (filters: Filters) => void;
+  onChange: (change: Filters) => void;
 }): ReactNode {
   return (
     <View style={styles.bar}>
       <SearchField
         label="Search these records"
-        value={filters.q ?? ''}
-        onChangeText={(q) => onChange({ ...filters, q })}
+        defaultValue={filters.q}
+        onSearch={(q) => onChange({ q: q || undefined })}
         maxLength={LIMITS.searchQuery}
       />
       <View style={layout.wrap}>
@@ -48,19 +48,19 @@ export function FilterBar({
           label="Type"
           options={TYPES}
           value={filters.type}
-          onChange={(type) => onChange({ ...filters, type })}
+          onChange={(type) => onChange({ type })}
         />
         <SheetChoice
           label="Rating"
           options={RATINGS}
           value={filters.rating}
-          onChange={(rating) => onChange({ ...filters, rating })}
+          onChange={(rating) => onChange({ rating })}
         />
         <SheetChoice
           label="Sort"
           options={SORTS}
           value={filters.sort}
-          onChange={(sort) => onChange({ ...filters, sort })}
+          onChange={(sort) => onChange({ sort })}
         />
       </View>
     </View>

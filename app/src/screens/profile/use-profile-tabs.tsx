@@ -22,7 +22,6 @@ import { listContent, type ListContent } from '@/ui/PagedList';
 import { Row } from '@/ui/Row';
 import { Segments } from '@/ui/Segments';
 import { useParamChoice } from '@/ui/use-param-choice';
-import { useSettled } from '@/ui/use-settled';
 import { ARCHIVED_ARTIST_ROWS, useArchiveGrid } from './archive-rows';
 import { FilterBar, type Filters } from './FilterBar';
 
@@ -47,11 +46,10 @@ export function useProfileTabs(
     seen: 'Seen',
   });
   const [filters, setFilters] = useState<Filters>();
-  const q = useSettled(filters?.q?.trim() ?? '');
   const grid = useArchiveGrid();
 
   const canFilter = tab.value === 'post' || (tab.value === 'archive' && shelf.value !== 'artists');
-  const query = canFilter && filters ? { ...filters, q: q || undefined } : {};
+  const query = (canFilter && filters) || {};
   const filtered = Object.values(query).some(Boolean);
   const when = (shown: typeof tab.value) => ({
     enabled: tab.value === shown,
@@ -62,7 +60,7 @@ export function useProfileTabs(
     filtered ? (
       <Notice
         title="Nothing matches"
-        action={{ label: 'Clear the filters', kind: 'quiet', onPress: () => setFilters({}) }}
+        action={{ label: 'Clear the filters', kind: 'quiet', onPress: () => setFilters(undefined) }}
       />
     ) : (
       <Notice
@@ -115,7 +113,12 @@ export function useProfileTabs(
   const controls = (
     <>
       <Segments label="Records" {...tab} trailing={canFilter && filterButton} />
-      {canFilter && filters && <FilterBar filters={filters} onChange={setFilters} />}
+      {canFilter && filters && (
+        <FilterBar
+          filters={filters}
+          onChange={(change) => setFilters((open) => open && { ...open, ...change })}
+        />
+      )}
       {tab.value === 'archive' && (
         <View style={layout.chipBar}>
           <ChipChoice label="Archive filter" {...shelf} />

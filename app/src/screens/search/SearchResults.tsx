@@ -64,7 +64,7 @@ export const SearchResults = memo(function SearchResults({ q }: { q: string }): 
     <>
       <Segments label="Results" {...tab} />
       {tab.value === 'works' && <SearchNote note={works.note} />}
-      <PagedList key={tab.value} topic={q} {...content[tab.value]} />
+      <PagedList key={tab.value} topic={q} followsTyping {...content[tab.value]} />
     </>
   );
 });

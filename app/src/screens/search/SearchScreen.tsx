@@ -1,32 +1,32 @@
 import { LIMITS } from '@taste-archive/contract';
 import { useIsFocused, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRecentSearches } from '@/data/recent-searches';
 import { layout } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Scroller } from '@/ui/Scroller';
-import { SearchField } from '@/ui/SearchField';
+import { SearchField, type SearchFieldHandle } from '@/ui/SearchField';
 import { useAddressQuery } from '@/ui/use-address-query';
 import { useSettled } from '@/ui/use-settled';
 import { ForYou } from './ForYou';
 import { RecentSearches } from './RecentSearches';
 import { SearchResults } from './SearchResults';
 
-const ADDRESS_PAUSE_MS = 600;
+const ADDRESS_PAUSE_MS = 1000;
 
 export function SearchScreen(): ReactNode {
   const params = useAddressQuery();
   const navigation = useNavigation<{ setParams: (params: object) => void }>();
-  const [text, setText] = useState(params.q ?? '');
-  const q = useSettled(text.trim());
+  const [q, setQuery] = useState(params.q?.trim() ?? '');
+  const field = useRef<SearchFieldHandle>(null);
   const { remember } = useRecentSearches();
   const focused = useIsFocused();
 
   // While typing, the address follows more slowly, since browsers limit how often it may change.
   const [typing, setTyping] = useState(false);
-  const paused = useSettled(text.trim(), ADDRESS_PAUSE_MS);
-  const inAddress = (typing ? paused : text.trim()) || undefined;
+  const paused = useSettled(q, ADDRESS_PAUSE_MS);
+  const inAddress = (typing ? paused : q) || undefined;
   useEffect(() => {
     if (focused && params.q !== inAddress) navigation.setParams({ q: inAddress });
   }, [navigation, focused, params.q, inAddress]);
@@ -42,22 +42,23 @@ export function SearchScreen(): ReactNode {
       <View style={layout.gutter}>
         <SearchField
           label="Works, artists, lists, users"
-          value={text}
-          onChangeText={setText}
+          ref={field}
+          defaultValue={q}
+          onSearch={setQuery}
           onFocus={() => setTyping(true)}
           onBlur={() => setTyping(false)}
-          onSubmitEditing={() => remember(text.trim())}
+          onSubmitEditing={({ nativeEvent }) => remember(nativeEvent.text.trim())}
           maxLength={LIMITS.searchQuery}
         />
       </View>
-      {q ? (
-        <SearchResults q={q} />
-      ) : (
-        <Scroller>
-          <RecentSearches onPick={setText} />
-          <ForYou />
-        </Scroller>
-      )}
+      {q !== '' && <SearchResults q={q} />}
+      <Scroller style={q !== '' && styles.putAway}>
+        <RecentSearches onPick={(search) => field.current?.search(search)} />
+        <ForYou />
+      </Scroller>
     </Screen>
   );
 }
+
+// Hiding it is quicker than taking it down, which would hold up the next key.
+const styles = StyleSheet.create({ putAway: { display: 'none' } });
