@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { explain, traceStatements } from '../../bench/support/statements';
 import { sql } from '../../server/src/db/sql';
-import { openWorld } from './world';
+import { ids, openWorld } from './world';
 
 const RECORDS = 300;
 
-const { db, services, members, works } = await openWorld();
+const { db, services, members, works, worksFrom } = await openWorld();
 const { pool } = services.readDb;
 const trace = traceStatements(pool);
 const [[viewer, { handle }]] = await Promise.all([members(2), works(RECORDS)]);
@@ -44,4 +44,24 @@ test('long histories are compared in one pass, whatever the planner believes of 
     SELECT id, id, (SELECT id FROM works LIMIT 1), 3, now() FROM crowd`);
   await db.run(sql`ANALYZE`);
   await expectNoRecordComparedWithEveryOther();
+});
+
+test('a word that is in thousands of titles is found behind hundreds of other records', async () => {
+  const [member] = await members(1);
+  const record = (recorded, time) =>
+    db.run(sql`
+      INSERT INTO posts (id, author_id, work_id, rating, created_at)
+      SELECT gen_random_uuid(), ${member.id}, unnest(${ids(recorded)}::uuid[]), 4, ${time}`);
+  const titled = await worksFrom(
+    Array.from({ length: 3000 }, (_, n) => ({ title: `Common ${n}` })),
+  );
+  const wanted = titled.filter((_, n) => n % 150 === 0);
+  await record(wanted, '2020-01-01');
+  await record(await works(RECORDS), '2021-01-01');
+
+  const found = await viewer.readAll('GET /users/:handle/posts', {
+    params: member,
+    query: { q: 'common' },
+  });
+  expect(found.map(({ work }) => work.id).sort()).toEqual(ids(wanted).sort());
 });

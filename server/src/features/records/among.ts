@@ -15,9 +15,11 @@ interface Rows {
  * one. Deep in a long history it is less work to read all the rows, unless they are many.
  */
 export function targetIsAmong({ from, id, where, few }: Rows): Sql {
+  // A list that was cut short ends in a null, which makes IN answer null where it would say false.
   const ids = sql`(
-    WITH found AS MATERIALIZED (SELECT ${id} FROM ${from} WHERE ${where}) TABLE found LIMIT ${few})`;
-  return sql`CASE WHEN r.place > ${FEW_RECORDS} AND (SELECT count(*) < ${few} FROM ${ids} found)
-    THEN r.target_id IN ${ids}
-    ELSE (SELECT bool_or(${where}) FROM ${from} WHERE ${id} = r.target_id) END`;
+    WITH found AS MATERIALIZED (SELECT ${id} AS id FROM ${from} WHERE ${where})
+    (TABLE found LIMIT ${few}) UNION ALL (SELECT NULL::uuid FROM found OFFSET ${few} LIMIT 1))`;
+  return sql`coalesce(
+    CASE WHEN r.place > ${FEW_RECORDS} THEN r.target_id IN ${ids} END,
+    (SELECT bool_or(${where}) FROM ${from} WHERE ${id} = r.target_id))`;
 }

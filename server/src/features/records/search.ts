@@ -22,7 +22,8 @@ function bodyHolds(text: string, authorId: string): Sql {
   const body = /(?![a-z])\p{Cased}/iu.test(text) ? sql`body` : sql`body COLLATE "C"`;
   return sql`r.id IN (
     SELECT id FROM posts
-    WHERE author_id = ${authorId} AND body IS NOT NULL AND strpos(lower(${body}), lower(${text})) > 0)`;
+    WHERE author_id = ${authorId} AND body IS NOT NULL
+      AND strpos(lower(${body}), (SELECT lower(${text}))) > 0)`;
 }
 
 /** Of a post `r`. */
