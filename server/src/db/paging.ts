@@ -66,15 +66,20 @@ export interface PageSource {
   size?: number;
 }
 
+/** A row is its position, as a JSON array, and then its item. */
+const startOfItem = (row: string): number => row.indexOf(']') + 1;
+
 export async function readPage<Item>(
   db: Queries,
   { item, from, where = sql`true`, order, cursor, size = PAGE_SIZE }: PageSource,
 ): Promise<Page<Item>> {
-  const rows = await db.all<{ item: string | null; position: string }>(sql`
-    SELECT (${item})::text AS item, json_build_array(${keyList(order)})::text AS position
+  // In a column of its own, the position would be built for every row that is sorted.
+  const rows = await db.all<{ row: string }>(sql`
+    SELECT json_build_array(${keyList(order)}) || coalesce((${item})::text, 'null') AS row
     FROM ${from} WHERE (${where}) AND ${afterCursor(order, cursor)}
     ${orderBy(order)} ${size === PAGE_SIZE ? PAGE_LIMIT : sql`LIMIT ${size + 1}`}`);
-  const last = rows.length > size ? rows[size - 1] : undefined;
-  const items = rows.slice(0, size).map(({ item }) => item ?? 'null');
-  return new TextPage(`[${items.join()}]`, last ? encodeCursor(JSON.parse(last.position)) : null);
+  const items = rows.slice(0, size).map(({ row }) => row.slice(startOfItem(row)));
+  const last = rows.length > size && rows[size - 1]?.row;
+  const nextCursor = last ? encodeCursor(JSON.parse(last.slice(0, startOfItem(last)))) : null;
+  return new TextPage(`[${items.join()}]`, nextCursor);
 }
