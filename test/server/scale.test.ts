@@ -4,7 +4,7 @@ import { readCast } from '../../bench/support/community/cast';
 import { generateCommunity } from '../../bench/support/community/generate';
 import { send } from '../../bench/support/http';
 import { authorizationFor } from '../../bench/support/product';
-import { countBuffers, traceStatements } from '../../bench/support/statements';
+import { countBuffers, explain, traceStatements } from '../../bench/support/statements';
 import { sql } from '../../server/src/db/sql';
 import { apiClient } from '../support/client';
 import { ids, openWorld } from './world';
@@ -13,6 +13,9 @@ const { db, url, services } = await openWorld();
 await generateCommunity(db, 1000);
 const cast = await readCast(db);
 const clientOf = async ({ id }) => apiClient(url, await authorizationFor(db, id));
+const { pool } = services.readDb;
+const trace = traceStatements(pool);
+const requests = await requestsOf(url, { ...cast, db }, 0);
 
 /** Half as much again as each needs. A page that reads a whole table or history goes far past it. */
 const MOST_BUFFERS = {
@@ -35,14 +38,21 @@ const MOST_BUFFERS = {
 };
 
 test('the main pages keep their plans', async () => {
-  const { pool } = services.readDb;
-  const trace = traceStatements(pool);
-  const requests = await requestsOf(url, { ...cast, db }, 0);
   for (const [label, most] of Object.entries(MOST_BUFFERS)) {
     const statements = await trace(() => send(requests.get(label)));
     const buffers = await countBuffers(pool, statements);
     expect.soft(buffers, label).toBeGreaterThan(0);
     expect.soft(buffers, label).toBeLessThanOrEqual(most);
+  }
+});
+
+test('the feeds choose their posts without reading the table', async () => {
+  for (const label of ['GET /feed: ordinary', 'GET /feed: everyone']) {
+    const statements = await trace(() => send(requests.get(label)));
+    const scans = (await explain(pool, statements.at(-1))).match(
+      /Index (Only )?Scan(?=.* feed_by_)/g,
+    );
+    expect(new Set(scans), label).toEqual(new Set(['Index Only Scan']));
   }
 });
 

@@ -61,3 +61,43 @@ test.each(['the job', 'the rating'])(
     expect(await ratingCount(work)).toBe(2);
   },
 );
+
+const LIKE_STEPS = {
+  toggleHidden,
+  like: (liker, post) => Promise.all([liker.like(post), liker.like(post)]),
+  unlike: (liker, params) => liker.call('DELETE /posts/:id/like', { params }),
+  block: (liker) =>
+    Promise.all([
+      liker.block(viewer),
+      viewer.attempt('PUT /blocks/:userId', { params: { userId: liker.id } }),
+    ]),
+  unblock: ({ id }) =>
+    world.db.run(sql`DELETE FROM blocks WHERE ${id} IN (blocker_id, blocked_id)`),
+};
+
+test('a post counts the likes that its viewer sees, among a few or a crowd', async () => {
+  const [work, [author, ...likers]] = await Promise.all([world.work(), world.members(3)]);
+  const anyStep = fc.tuple(fc.constantFrom(...Object.keys(LIKE_STEPS), 'like'), fc.nat(1));
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(0, 60),
+      fc.array(anyStep, { minLength: 20 }),
+      async (crowd, steps) => {
+        const post = await author.post(work);
+        await world.db.run(sql`
+        WITH crowd AS (
+          INSERT INTO users (email, created_at)
+          SELECT gen_random_uuid(), now() FROM generate_series(1, ${crowd}::integer) RETURNING id)
+        INSERT INTO likes SELECT ${post.id}, id, now() FROM crowd`);
+        for (const [step, liker] of steps) {
+          await LIKE_STEPS[step](likers[liker], post);
+          const counted = await world.db.run(sql`
+          SELECT FROM likes JOIN users u ON u.id = user_id
+          WHERE post_id = ${post.id} AND NOT concealed AND u.id NOT IN (SELECT blocker_id FROM blocks)`);
+          expect((await viewer.call('GET /posts/:id', { params: post })).likeCount).toBe(counted);
+        }
+      },
+    ),
+    { seed: 1, numRuns: 6 },
+  );
+});

@@ -3,12 +3,13 @@ import { VIEWER } from '../db/visibility';
 import { userById } from './user';
 import { workById } from './work';
 
-export const likeCount = sql`(SELECT count(*) FROM likes WHERE post_id = p.id)`;
-export const viewerLikes = sql`(
+export const talliedPosts = sql`posts p LEFT JOIN like_tallies t ON t.post_id = p.id`;
+
+export const likeCount = sql`coalesce(t.count, 0)`;
+export const viewerLikes = sql`t.post_id IS NOT NULL AND (
   SELECT count(*) > 0 FROM likes WHERE post_id = p.id AND user_id = ${VIEWER})`;
 
-/** A Post, from `posts p`. */
-export const postCard = sql`json_build_object(
+const postCard = sql`json_build_object(
   'id', p.id, 'author', ${userById(sql`p.author_id`)}, 'work', ${workById(sql`p.work_id`)},
   'rating', p.rating, 'body', p.body, 'consumedOn', p.consumed_on, 'spoiler', p.spoiler,
   'visibility', p.visibility, 'hidden', p.hidden,
@@ -17,4 +18,5 @@ export const postCard = sql`json_build_object(
   'commentCount', p.comment_count,
   'liked', ${viewerLikes})`;
 
-export const postById = (id: Sql): Sql => sql`(SELECT ${postCard} FROM posts p WHERE p.id = ${id})`;
+export const postById = (id: Sql): Sql =>
+  sql`(SELECT ${postCard} FROM ${talliedPosts} WHERE p.id = ${id})`;

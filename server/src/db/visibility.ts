@@ -13,6 +13,15 @@ const outside = (sortedIds: string, id: string): string =>
 
 const seen = (memberId: string): string => outside('TABLE unseen', memberId);
 
+/** Counts the `rows` whose member is seen or, where that is less work, takes the others off their `total`. */
+const countSeen = (memberId: string, rows: string, total: string): string => `
+  CASE WHEN ${total} < 10 * cardinality((TABLE unseen))
+    THEN (SELECT count(*) FROM ${rows} AND ${seen(memberId)})
+    ELSE ${total} - (
+      SELECT count(DISTINCT unseen_id) FROM unnest((TABLE unseen)) unseen_id
+      WHERE (SELECT true FROM ${rows} AND ${memberId} = unseen_id))
+  END`;
+
 /** Those whom a member has blocked, and those who have blocked the member. */
 const partedFrom = (memberId: string): string => `
   SELECT blocked_id AS id FROM blocks WHERE blocker_id = ${memberId}
@@ -49,13 +58,7 @@ const NARROWED_TABLES = {
   users: inline(`
     SELECT id, handle, display_name, bio, avatar_url, hidden, popularity, created_at,
       CASE WHEN id = $0 THEN favourite_genres END AS favourite_genres,
-      -- Whichever is less work: counting those who are seen, or looking up those who are not.
-      CASE WHEN follower_count < 10 * cardinality((TABLE unseen))
-        THEN (SELECT count(*) FROM follows WHERE followee_id = users.id AND ${seen('follower_id')})
-        ELSE follower_count - (
-          SELECT count(DISTINCT unseen_id) FROM unnest((TABLE unseen)) unseen_id
-          WHERE (SELECT true FROM follows WHERE follower_id = unseen_id AND followee_id = users.id))
-      END AS follower_count
+      ${countSeen('follower_id', 'follows WHERE followee_id = users.id', 'follower_count')} AS follower_count
     FROM users WHERE handle IS NOT NULL AND ${seen('id')}`),
 
   follows: inline(`
@@ -67,7 +70,13 @@ const NARROWED_TABLES = {
       SELECT count(*) FROM comments c WHERE post_id = p.id AND ${COMMENT_IS_SHOWN}
         AND ${outside(`ARRAY(${partedFrom('p.author_id')} ORDER BY id)`, 'c.author_id')}
     ) AS comment_count
-    FROM posts p WHERE author_id = $0 OR published AND ${seen('author_id')}`),
+    FROM posts p
+    -- As two conditions, so that an index of published posts settles the first without the table.
+    WHERE (published OR author_id = $0) AND (author_id = $0 OR ${seen('author_id')})`),
+
+  like_tallies: inline(`
+    SELECT post_id, ${countSeen('user_id', 'likes WHERE post_id = t.post_id', 'count')} AS count
+    FROM like_tallies t`),
 
   likes: inline(`SELECT * FROM likes WHERE ${seen('user_id')}`),
 

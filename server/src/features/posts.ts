@@ -1,5 +1,5 @@
 import { LIMITS, type Post, type postEndpoints } from '@taste-archive/contract';
-import { postCard } from '../cards/post';
+import { postById } from '../cards/post';
 import { takeTurn } from '../db/locks';
 import type { Queries } from '../db/queries';
 import { assign, sql } from '../db/sql';
@@ -9,8 +9,7 @@ import { refuseFutureDate, refuseLongEdit } from './input-rules';
 import { insertOnce } from './insert-once';
 
 const readPost = async (db: Queries, id: string): Promise<Post> =>
-  (await db.one<{ post: Post }>(sql`SELECT ${postCard} AS post FROM posts p WHERE p.id = ${id}`))
-    .post;
+  (await db.one<{ post: Post }>(sql`SELECT * FROM ${postById(sql`${id}`)} found (post)`)).post;
 
 export const postHandlers: Handlers<typeof postEndpoints> = {
   async 'POST /posts'({ body: post, db, now }) {
