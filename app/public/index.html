@@ -33,11 +33,12 @@
       * {
         scrollbar-width: thin;
       }
-      :focus-visible {
+      /* Within :where, these give way to a control's own style. */
+      :where(:focus-visible) {
         outline: 2px solid light-dark(#1c1a17, #f2ede4);
         outline-offset: 1px;
       }
-      :is(input, textarea):focus-visible {
+      :where(:is(input, textarea):focus-visible) {
         outline-width: 1.5px;
         outline-offset: -1px;
       }

@@ -72,6 +72,18 @@ async function inspect(page, place) {
   }, THUMB);
   expect.soft(cramped, `${place} has controls too small or close for a thumb`).toEqual([]);
 
+  const misshapen = await page.evaluate(() => {
+    const stretchedCovers = [...document.querySelectorAll('svg[viewBox^="0 0 100 "]')].filter(
+      (drawing) => Math.abs(drawing.parentElement.clientHeight - drawing.clientHeight) > 1,
+    );
+    const unpaddedTexts = [...document.querySelectorAll('[dir=auto]')].filter((text) => {
+      const { display, paddingTop } = getComputedStyle(text);
+      return display === 'inline' && paddingTop !== '0px';
+    });
+    return [...stretchedCovers, ...unpaddedTexts].map(({ outerHTML }) => outerHTML);
+  });
+  expect.soft(misshapen, `${place} has a stretched cover, or text without its padding`).toEqual([]);
+
   // In development, each of these raises an error whose overlay covers the tabs.
   const strayProps = await page.evaluate(() =>
     [...document.querySelectorAll('div')]
@@ -127,4 +139,20 @@ test('the gates, a sheet and a toast pass axe', async ({ app, page, world }) => 
   await app.signIn(member.email);
   await app.button('Keep my account').waitFor();
   await inspect(page, 'Deletion pending');
+});
+
+test('the focus rings buttons and boxed fields, but not the page that a post is written on', async ({
+  app,
+  page,
+  world,
+}) => {
+  const [member, work] = await Promise.all([world.member(), world.work()]);
+  await app.openAs(member, `/works/${work.id}/compose`);
+  await app.field('Your words').focus();
+  await expect(app.field('Your words')).toHaveCSS('outline-width', '0px');
+  await page.keyboard.press('Tab');
+  await expect(app.button('Add date')).toHaveCSS('outline-width', '2px');
+  await page.goto('/search');
+  await app.searchBox.focus();
+  await expect(app.searchBox).toHaveCSS('outline-style', 'solid');
 });

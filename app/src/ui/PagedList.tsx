@@ -10,7 +10,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { renderListScroller } from '@/device/list-scroller';
 import { explainOffline, isOnline } from '@/device/online';
 import { PullToRefresh } from '@/device/PullToRefresh';
@@ -44,7 +44,7 @@ export interface ListContent<Item = unknown> {
 /** Lets the segments of a screen, each with its own kind of item, share one list and header. */
 export const listContent = <Item,>(content: ListContent<Item>): ListContent => content;
 
-const USUAL_HEIGHTS: Record<SkeletonShape, number> = { card: 190, grid: 180, row: 82, round: 64 };
+const USUAL_HEIGHTS: Record<SkeletonShape, number> = { card: 190, grid: 180, row: 82, round: 60 };
 const SCREENS_AHEAD = 2;
 
 interface Props<Item> extends ListContent<Item> {
@@ -135,13 +135,14 @@ export function PagedList<Item>({
         itemsAreEqual={isSameLine}
         getItemType={typeOfLine}
         estimatedItemSize={USUAL_HEIGHTS[rows.shape]}
-        ListHeaderComponent={header}
+        // Without a View around it, a browser would lay text out inline, and lose its padding.
+        ListHeaderComponent={header && <View>{header}</View>}
         ListEmptyComponent={awaited ? <Awaiting query={awaited} shape={rows.shape} /> : empty}
         ListFooterComponent={
-          <>
+          <View>
             {hasNextPage ? more : lines.length > 0 && footer}
             {!awaited && ending}
-          </>
+          </View>
         }
         onEndReached={loadNextPage}
         onFirstVisibleItemChanged={loadAhead}

@@ -72,5 +72,5 @@ const useStyles = themedStyles((colors) => ({
   },
   invalid: { borderColor: colors.accent },
   bare: { ...TYPE.prose, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
-  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  multiline: { minHeight: 88, lineHeight: 22, textAlignVertical: 'top' },
 }));

@@ -1,8 +1,12 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { SCHEMES, type Colors } from './tokens';
 
-export const SchemeContext = createContext<keyof typeof SCHEMES>('light');
+type Scheme = keyof typeof SCHEMES;
+
+export const SchemeContext = createContext<Scheme>('light');
+
+export const useSystemScheme = (): Scheme => (useColorScheme() === 'dark' ? 'dark' : 'light');
 
 export const useColors = (): Colors => SCHEMES[use(SchemeContext)];
 

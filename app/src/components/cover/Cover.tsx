@@ -21,9 +21,10 @@ export const Cover = memo(function Cover({
   const palette = paletteFor(coverSeed(work));
   const { solid, faint, grooves } = pickFor(`motif of ${coverSeed(work)}`, MOTIFS[work.type]);
   const tallness = work.type === 'music' ? 1 : 1.5;
+  const size = { width, height: width * tallness };
   return (
-    <View aria-hidden style={[styles.cover, palette.styles.ground, { width }]}>
-      <Svg width={width} height={width * tallness} viewBox={`0 0 100 ${100 * tallness}`}>
+    <View aria-hidden style={[styles.cover, palette.styles.ground, size]}>
+      <Svg {...size} viewBox={`0 0 100 ${100 * tallness}`}>
         <Path d={solid} fill={palette.motif} fillRule="evenodd" />
         {grooves ? (
           <Path

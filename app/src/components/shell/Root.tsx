@@ -12,7 +12,6 @@ import {
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { queryClient } from '@/data/cache';
 import { restoreSession, sessionAtom } from '@/data/session';
 import { SWAPS_FONTS } from '@/device/fonts';
@@ -20,7 +19,7 @@ import { GestureRoot } from '@/device/gestures';
 import { keepOfflineCopy } from '@/device/offline-copy';
 import { watchDevice } from '@/device/watch-device';
 import { SheetHost } from '@/ui/sheets/SheetHost';
-import { SchemeContext } from '@/ui/theme';
+import { SchemeContext, useSystemScheme } from '@/ui/theme';
 import { SCHEMES, TITLE_FONT } from '@/ui/tokens';
 
 void SplashScreen.preventAutoHideAsync();
@@ -38,7 +37,7 @@ const NAVIGATION_THEMES = {
 };
 
 export function Root(): ReactNode {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useSystemScheme();
   const [fontLoaded, fontError] = useFonts({
     [TITLE_FONT]: { uri: Fraunces_600SemiBold, display: FontDisplay.SWAP },
   });

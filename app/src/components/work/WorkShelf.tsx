@@ -29,9 +29,7 @@ export function ShelvedWork({ work, reason, children }: Props): ReactNode {
     <View role="group" aria-label={work.title} style={styles.tile}>
       <Tappable href={`/works/${work.id}`} style={styles.link}>
         <Text unseen>{dotted(work.title, reason && describeWork(work))}</Text>
-        <View style={styles.cover}>
-          <Cover work={work} width={WIDTH} />
-        </View>
+        <Cover work={work} width={WIDTH} />
         <Text variant="small" tone="muted" numberOfLines={3} style={styles.reason}>
           {reason ?? describeWork(work)}
         </Text>
@@ -44,8 +42,8 @@ export function ShelvedWork({ work, reason, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   shelf: { flexGrow: 0 },
   works: { gap: space.m, paddingHorizontal: space.l, paddingTop: space.xs },
-  tile: { width: WIDTH, justifyContent: 'space-between' },
+  tile: { width: WIDTH, justifyContent: 'flex-end' },
   link: { gap: space.xs },
-  cover: { height: WIDTH * 1.5, justifyContent: 'flex-end' },
-  reason: { fontSize: 12, lineHeight: 16 },
+  // Always three lines high, so that the covers stand on one line.
+  reason: { fontSize: 12, lineHeight: 16, minHeight: 3 * 16 },
 });

@@ -67,7 +67,7 @@ export function PostForm({ title, verb, work, post, ...sending }: Props): ReactN
     <FormScreen title={title} verb={verb} form={form}>
       <Scroller>
         <View style={[layout.row, layout.section]}>
-          <Cover work={work} width={60} />
+          <Cover work={work} width={70} />
           <View style={layout.fill}>
             <Text variant="title" level={2} numberOfLines={3}>
               {work.title}

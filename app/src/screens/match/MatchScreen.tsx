@@ -16,6 +16,7 @@ import { PagedList, type RowKind } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
 import { Segments } from '@/ui/Segments';
 import { Text } from '@/ui/Text';
+import { space } from '@/ui/tokens';
 import { useParamChoice } from '@/ui/use-param-choice';
 
 const EMPTY_GROUPS: Record<MatchGroup, string> = {
@@ -39,7 +40,7 @@ const ROWS: RowKind<ComparedWork> = {
   keyOf: ({ work }) => work.id,
   render: ({ work, yours, theirs }) => (
     <WorkRow work={work}>
-      <View style={layout.wrap}>
+      <View style={[layout.wrap, { columnGap: space.l }]}>
         <Verdict whose="They" rating={theirs} />
         <Verdict whose="You" rating={yours} />
       </View>
