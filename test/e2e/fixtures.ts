@@ -32,7 +32,7 @@ export const test = base.extend({
       if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
         faults.push(message.text());
     });
-    await provide(drive(page, world));
+    await provide({ ...drive(page, world), takeFaults: () => faults.splice(0) });
     expect(faults).toEqual([]);
   },
 });

@@ -85,3 +85,23 @@ test('a 503 leaves saved data on screen, and a write that is refused leaves the 
   await app.button('Send').click();
   await expect(app.text('This is not available')).toBeVisible();
 });
+
+test('a reply that crashes a screen leads to a way out, in the dark too', async ({
+  app,
+  page,
+  network,
+  world,
+}) => {
+  const mend = await network.intercept('GET /feed', (call) =>
+    call.fulfill({ json: { items: [{ id: 'broken' }], nextCursor: null } }),
+  );
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.openAs(await world.member());
+  await expect(app.text('Something went wrong')).toHaveCSS('color', 'rgb(242, 237, 228)');
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(20, 19, 17)');
+
+  mend();
+  await app.button('Start again').click();
+  await expect(app.text('Follow people to see their records')).toBeVisible();
+  expect(app.takeFaults()).toContainEqual(expect.stringMatching(/^TypeError/));
+});
