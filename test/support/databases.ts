@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { limitAsync } from 'es-toolkit';
 import { createDatabase, dropDatabase, listDatabases } from '../../dev/postgres';
 import { connect } from '../../server/src/db/database';
 import { migrate } from '../../server/src/db/migrate';
@@ -15,7 +16,8 @@ export async function prepareTemplate(fill = async (_db) => {}) {
   process.env.TEST_TEMPLATE = template;
   return async () => {
     const ours = (await listDatabases()).filter((name) => name.startsWith(template));
-    await Promise.all(ours.map(dropDatabase));
+    // All at once, they would use up the connections that the other suites still need.
+    await Promise.all(ours.map(limitAsync(dropDatabase, 10)));
   };
 }
 
