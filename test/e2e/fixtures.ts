@@ -12,6 +12,8 @@ export const test = base.extend({
   world: [
     async ({}, provide) => {
       const world = await startWorld({ hosting: { webAppDir: WEB_APP_DIR }, runJobs: true });
+      // All suites run at once, within PostgreSQL's usual 100 connections.
+      for (const { pool } of [world.services.db, world.services.readDb]) pool.options.max = 3;
       const bundled = (title, type = 'film') =>
         world.db.one(
           sql`SELECT id, title FROM works WHERE title = ${title} AND type = ${type} ORDER BY popularity DESC`,
