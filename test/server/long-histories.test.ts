@@ -8,7 +8,15 @@ const RECORDS = 300;
 const { db, services, members, works, worksFrom } = await openWorld();
 const { pool } = services.readDb;
 const trace = traceStatements(pool);
-const [[viewer, { handle }]] = await Promise.all([members(2), works(RECORDS)]);
+const [[viewer, compared], films] = await Promise.all([members(2), works(RECORDS)]);
+
+const record = (member, recorded, time) =>
+  db.run(sql`
+    WITH posted AS (
+      INSERT INTO posts (id, author_id, work_id, rating, created_at)
+      SELECT gen_random_uuid(), ${member.id}, unnest(${ids(recorded)}::uuid[]), 4, ${time} RETURNING *)
+    INSERT INTO archive_entries (user_id, work_id, kind, created_at)
+    SELECT author_id, work_id, 'liked', created_at FROM posted`);
 
 async function expectNoRecordComparedWithEveryOther() {
   for (const [route, query] of [
@@ -16,7 +24,7 @@ async function expectNoRecordComparedWithEveryOther() {
     ['GET /users/:handle/match/works', { group: 'disagree' }],
     ['GET /users/:handle/archive', { sort: 'highest' }],
   ]) {
-    for (const statement of await trace(() => viewer.call(route, { params: { handle }, query }))) {
+    for (const statement of await trace(() => viewer.call(route, { params: compared, query }))) {
       const plan = await explain(pool, statement);
       const wasted = Array.from(
         plan.matchAll(/Removed by Join Filter: (\d+)/g),
@@ -28,12 +36,7 @@ async function expectNoRecordComparedWithEveryOther() {
 }
 
 test('long histories are compared in one pass, whatever the planner believes of them', async () => {
-  await db.run(sql`
-    WITH posted AS (
-      INSERT INTO posts (id, author_id, work_id, rating, created_at)
-      SELECT gen_random_uuid(), u.id, w.id, 4, now() FROM users u, works w RETURNING *)
-    INSERT INTO archive_entries (user_id, work_id, kind, created_at)
-    SELECT author_id, work_id, 'liked', created_at FROM posted`);
+  for (const member of [viewer, compared]) await record(member, films, new Date());
   await expectNoRecordComparedWithEveryOther();
 
   // Now the average member has a single post.
@@ -45,14 +48,6 @@ test('long histories are compared in one pass, whatever the planner believes of 
   await db.run(sql`ANALYZE`);
   await expectNoRecordComparedWithEveryOther();
 });
-
-const record = (member, recorded, time) =>
-  db.run(sql`
-    WITH posted AS (
-      INSERT INTO posts (id, author_id, work_id, rating, created_at)
-      SELECT gen_random_uuid(), ${member.id}, unnest(${ids(recorded)}::uuid[]), 4, ${time} RETURNING *)
-    INSERT INTO archive_entries (user_id, work_id, kind, created_at)
-    SELECT author_id, work_id, 'liked', created_at FROM posted`);
 
 test('a search finds the same records once the history has grown long', async () => {
   const [member] = await members(1);
@@ -82,7 +77,7 @@ test('a search finds the same records once the history has grown long', async ()
 
   const before = await searchAll();
   expect(before.map(({ length }) => length)).toEqual([3, 1, 2, 1, 1, 0, 5, 1, 3, 1, 2, 0]);
-  await record(member, await works(RECORDS), '2021-01-01');
+  await record(member, films, '2021-01-01');
   expect(await searchAll()).toEqual(before);
 });
 
@@ -93,7 +88,7 @@ test('a word that is in thousands of titles is found behind hundreds of other re
   );
   const wanted = titled.filter((_, n) => n % 150 === 0);
   await record(member, wanted, '2020-01-01');
-  await record(member, await works(RECORDS), '2021-01-01');
+  await record(member, films, '2021-01-01');
 
   const found = await viewer.readAll('GET /users/:handle/posts', {
     params: member,

@@ -83,7 +83,8 @@ const worksAcrossBlock = (route, { body }) =>
   ['GET /blocks', 'PUT /blocks/:userId', EXPORT].includes(route) || body?.targetType === 'user';
 
 /** Counts and indexes follow from other rows, and a code for signing in belongs to nobody yet. */
-const DERIVED = /^(rate_windows|email_codes|\w+_tallies|search_|name_locks|graphile_worker)/;
+const DERIVED =
+  /^(rate_windows|email_codes|(like|rating)_tallies|search_|name_locks|graphile_worker)/;
 
 const ownedRows = async () =>
   (await everyRow(world.db))
